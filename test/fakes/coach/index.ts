@@ -1,0 +1,5 @@
+import type { CoachAdapters } from '@/ports/coach';
+
+export function createCoachFakes() {
+  return {} satisfies CoachAdapters;
+}

@@ -1,0 +1,5 @@
+import type { HealthAdapters } from '@/ports/health';
+
+export function createHealthFakes() {
+  return {} satisfies HealthAdapters;
+}

@@ -1,0 +1,5 @@
+import type { MapAdapters } from '@/ports/maps';
+
+export function createMapFakes() {
+  return {} satisfies MapAdapters;
+}

@@ -1,0 +1,5 @@
+import type { PlannerAdapters } from '@/ports/planner';
+
+export function createPlannerFakes() {
+  return {} satisfies PlannerAdapters;
+}
