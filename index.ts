@@ -1,0 +1,4 @@
+import { createAdapters } from '@/adapters';
+import { registerApp } from '@/registerApp';
+
+registerApp(createAdapters());

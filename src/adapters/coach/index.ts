@@ -1,0 +1,5 @@
+import type { CoachAdapters } from '@/ports/coach';
+
+export function createCoachAdapters(): CoachAdapters {
+  return {};
+}

@@ -1,0 +1,46 @@
+import { Paths } from 'expo-file-system';
+import type { FileStorage } from '@/ports/files';
+import {
+  deleteIfExists,
+  getInboxDirectory,
+  getStoredDirectory,
+  getStoredFile,
+  prepareStoredFile,
+  readFileBytes,
+} from './storedFiles';
+
+export const fileStorage: FileStorage = {
+  getUri: async (path) => getStoredFile(path).uri,
+
+  async getFileSize(path) {
+    const file = getStoredFile(path);
+    return file.exists ? file.size : null;
+  },
+
+  async getDirectorySize(path) {
+    const directory = getStoredDirectory(path);
+    return directory.exists ? (directory.size ?? 0) : 0;
+  },
+
+  getFreeBytes: async () => Paths.availableDiskSpace,
+
+  readBytes: (path, range) => readFileBytes(getStoredFile(path), range),
+
+  async writeBytes(path, bytes, options) {
+    await prepareStoredFile(path).write(bytes, options);
+  },
+
+  async moveFile(sourcePath, destinationPath) {
+    await getStoredFile(sourcePath).move(prepareStoredFile(destinationPath), { overwrite: true });
+  },
+
+  deleteFile: async (path) => deleteIfExists(getStoredFile(path)),
+
+  deleteDirectory: async (path) => deleteIfExists(getStoredDirectory(path)),
+
+  async deleteAllFiles() {
+    for (const directory of [getStoredDirectory(), getInboxDirectory(), Paths.cache]) {
+      if (directory.exists) directory.list().forEach(deleteIfExists);
+    }
+  },
+};

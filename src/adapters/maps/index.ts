@@ -1,0 +1,5 @@
+import type { MapAdapters } from '@/ports/maps';
+
+export function createMapAdapters(): MapAdapters {
+  return {};
+}

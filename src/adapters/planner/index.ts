@@ -1,0 +1,5 @@
+import type { PlannerAdapters } from '@/ports/planner';
+
+export function createPlannerAdapters(): PlannerAdapters {
+  return {};
+}

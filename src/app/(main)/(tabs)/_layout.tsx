@@ -1,0 +1,30 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FloatingTabBar, TABS } from '@/components/root/FloatingTabBar';
+import { useBottomPadding, useLayoutSize } from '@/hooks/useLayout';
+import { usePalette } from '@/hooks/useTheme';
+import { DockHeightContext } from '@/providers/layoutContexts';
+
+export default function TabsLayout(): ReactNode {
+  const backgroundColor = usePalette().background;
+  const bottom = useBottomPadding();
+  const [dockSize, handleDockLayout] = useLayoutSize();
+
+  return (
+    <DockHeightContext value={dockSize.height + bottom}>
+      <Tabs
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
+        tabBar={(props) => (
+          <View onLayout={handleDockLayout} className="absolute inset-x-4 gap-2" style={{ bottom }}>
+            <FloatingTabBar {...props} />
+          </View>
+        )}
+      >
+        {Object.keys(TABS).map((name) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </DockHeightContext>
+  );
+}

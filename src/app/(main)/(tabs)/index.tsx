@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { Header } from '@/components/ui/Header';
+import { ScrollScreen } from '@/components/ui/Screen';
+
+export default function RoutesScreen(): ReactNode {
+  return (
+    <ScrollScreen>
+      <Header overline="Farstride" title="Routes" />
+    </ScrollScreen>
+  );
+}

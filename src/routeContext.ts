@@ -1,0 +1,2 @@
+/** The route modules. Metro resolves `require.context` at build time. */
+export const routeContext = require.context('./app');
