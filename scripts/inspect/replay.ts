@@ -1,0 +1,5 @@
+import type { InspectTask } from './task';
+
+export function createReplayTasks(args: string[]): InspectTask[] {
+  return [];
+}
