@@ -1,10 +1,18 @@
 import type { CoreServices, Lifecycle } from '../core';
+import { createEpisodeService, type EpisodeService } from './episodeService';
 
-export interface PodcastServices extends Lifecycle {}
+export interface PodcastServices extends EpisodeService, Lifecycle {}
 
 export function createPodcastServices(
   core: CoreServices,
   features: { isRunInProgress: () => boolean },
 ): PodcastServices {
-  return { async start() {}, async stop() {} };
+  const episodes = createEpisodeService(core);
+  return {
+    ...episodes,
+    async start() {},
+    async stop() {
+      episodes.savedProgressStore.setState({}, true);
+    },
+  };
 }

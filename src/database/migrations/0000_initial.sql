@@ -1,0 +1,48 @@
+CREATE TABLE `downloads` (
+	`sequence_number` integer PRIMARY KEY NOT NULL,
+	`episode_id` text NOT NULL,
+	`state` text NOT NULL,
+	`failure` text,
+	`received_bytes` integer NOT NULL,
+	`total_bytes` integer,
+	`is_mobile_data_allowed` integer NOT NULL,
+	`resume_data` text,
+	FOREIGN KEY (`episode_id`) REFERENCES `episodes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `downloads_by_episode` ON `downloads` (`episode_id`);--> statement-breakpoint
+CREATE TABLE `episodes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`feed_id` text,
+	`guid` text,
+	`title` text NOT NULL,
+	`search_title` text NOT NULL,
+	`audio_uri` text NOT NULL,
+	`local_path` text,
+	`published_at` integer,
+	`sequence_number` integer DEFAULT 0 NOT NULL,
+	`size_bytes` integer,
+	`duration_s` real,
+	`position_s` real DEFAULT 0 NOT NULL,
+	`is_played` integer DEFAULT false NOT NULL,
+	`chapters` text NOT NULL,
+	`description_html` text NOT NULL,
+	FOREIGN KEY (`feed_id`) REFERENCES `podcast_feeds`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `episodes_by_feed_and_date` ON `episodes` (`feed_id`,`published_at`,`sequence_number`);--> statement-breakpoint
+CREATE INDEX `downloaded_episodes_by_feed` ON `episodes` (`feed_id`) WHERE local_path IS NOT NULL;--> statement-breakpoint
+CREATE TABLE `podcast_feeds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`url` text NOT NULL,
+	`title` text NOT NULL,
+	`author` text,
+	`description` text NOT NULL,
+	`artwork_url` text,
+	`artwork_path` text,
+	`etag` text,
+	`last_modified` text,
+	`refreshed_at` integer
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `podcast_feeds_url_unique` ON `podcast_feeds` (`url`);

@@ -1,0 +1,61 @@
+import type { StoreApi } from 'zustand/vanilla';
+import * as episodeRepository from '@/database/repositories/episodeRepository';
+import type { Episode, EpisodeSummary, PlaybackProgress } from '@/domain/podcasts/types';
+import { createSavedProgressStore, type SavedProgressState } from '@/store/savedProgressStore';
+import type { CoreServices } from '../core';
+import { PODCASTS_DIRECTORY } from './storagePaths';
+
+export interface EpisodeService {
+  savedProgressStore: StoreApi<SavedProgressState>;
+  getEpisode(episodeId: string): Promise<Episode | null>;
+  /** Keeps the order of `episodeIds` and omits deleted episodes. */
+  getEpisodes(episodeIds: readonly string[]): Promise<Episode[]>;
+  /** Returns downloads and local audio files, played or not, newest first. */
+  listDownloadedEpisodes(): Promise<EpisodeSummary[]>;
+  /** Returns null without a file. An episode whose file has disappeared is marked as not downloaded. */
+  resolveLocalUri(episodeId: string): Promise<string | null>;
+  /** Leaves omitted fields, and the duration when `durationS` is null, unchanged. */
+  saveProgress(episodeId: string, progress: Partial<PlaybackProgress>): Promise<void>;
+  /** Counts audio, artwork and partial downloads. */
+  getStorageUsedBytes(): Promise<number>;
+}
+
+export function createEpisodeService({ adapters, database, dataChanges }: CoreServices): EpisodeService {
+  const { fileStorage } = adapters;
+  const { queries } = database;
+  const savedProgressStore = createSavedProgressStore();
+
+  async function getEpisode(episodeId: string): Promise<Episode | null> {
+    return (await episodeRepository.getEpisodes(queries, [episodeId])).at(0) ?? null;
+  }
+
+  return {
+    savedProgressStore,
+    getEpisode,
+    getEpisodes: (episodeIds) => episodeRepository.getEpisodes(queries, episodeIds),
+    listDownloadedEpisodes: () => episodeRepository.listDownloadedEpisodes(queries),
+    getStorageUsedBytes: () => fileStorage.getDirectorySize(PODCASTS_DIRECTORY),
+
+    async resolveLocalUri(episodeId) {
+      const localPath = (await getEpisode(episodeId))?.localPath;
+      if (!localPath) return null;
+      if (await fileStorage.getFileSize(localPath)) return fileStorage.getUri(localPath);
+      await episodeRepository.updateEpisode(queries, episodeId, { localPath: null });
+      dataChanges.notify('episodes');
+      return null;
+    },
+
+    async saveProgress(episodeId, changes) {
+      const episode = await getEpisode(episodeId);
+      if (!episode) return;
+      const progress = {
+        positionS: changes.positionS ?? episode.positionS,
+        durationS: changes.durationS ?? episode.durationS,
+        isPlayed: changes.isPlayed ?? episode.isPlayed,
+      };
+      await episodeRepository.updateEpisode(queries, episodeId, progress);
+      savedProgressStore.setState({ [episodeId]: progress });
+      if (progress.isPlayed !== episode.isPlayed) dataChanges.notify('episodes');
+    },
+  };
+}
