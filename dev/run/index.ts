@@ -1,4 +1,29 @@
 import type { RunAdapters } from '@/ports/run';
 import type { DevFeature } from '../devFeature';
+import { appendLog } from '../panel/logStore';
+import { simulatedLocation, startGpsSimulator } from './gpsSimulator';
+import { simulatedNotifications } from './notifications';
+import { permissionStore } from './permissions';
+import { RunControls } from './RunControls';
+import { simulatedBattery, simulatedPedometer } from './sensors';
 
-export const runFeature: DevFeature<RunAdapters> = { adapters: {} as RunAdapters };
+export const runFeature: DevFeature<RunAdapters> = {
+  adapters: {
+    location: simulatedLocation,
+    notifications: simulatedNotifications,
+    battery: simulatedBattery,
+    pedometer: simulatedPedometer,
+    keepAwake: {
+      setEnabled: async (isEnabled) => appendLog('deviceEvents', `Keep awake: ${isEnabled ? 'on' : 'off'}`),
+    },
+  },
+  Controls: RunControls,
+  connectServices(services) {
+    // On a phone, a change in the system settings is noticed when the app returns to the foreground.
+    permissionStore.subscribe(() => services.dataChanges.notify('permissions'));
+    startGpsSimulator(() => services.run.isRunInProgress());
+  },
+  async grantPermissions() {
+    permissionStore.setState({ location: 'granted', motion: 'granted', notifications: 'granted' });
+  },
+};

@@ -1,0 +1,30 @@
+import type { PermissionStatus } from '@/ports/core';
+import type { LocationAccess } from '@/ports/run';
+import { createDevStore } from '../createDevStore';
+
+interface Permissions {
+  location: LocationAccess;
+  motion: PermissionStatus;
+  notifications: PermissionStatus;
+}
+
+interface PermissionState extends Permissions {
+  /** What the simulated runner answers to a system prompt. */
+  promptAnswer: 'granted' | 'denied';
+}
+
+export const permissionStore = createDevStore<PermissionState>('permissions', {
+  location: 'undetermined',
+  motion: 'undetermined',
+  notifications: 'undetermined',
+  promptAnswer: 'granted',
+});
+
+/** As on a phone, only an undetermined permission shows a prompt. */
+export async function requestPermission<Name extends keyof Permissions>(
+  name: Name,
+): Promise<Permissions[Name]> {
+  const state = permissionStore.getState();
+  if (state[name] === 'undetermined') permissionStore.setState({ [name]: state.promptAnswer });
+  return permissionStore.getState()[name];
+}
