@@ -9,6 +9,8 @@ export interface ChartPoint {
 export interface ChartAxes {
   /** Defaults to the first and last `x`. */
   xRange?: readonly [min: number, max: number];
+  /** Defaults to the lowest and highest `y`. */
+  yRange?: readonly [min: number, max: number];
   /** Keeps small variations from filling the height. */
   minYSpan?: number;
   /** Drawn as a dashed line and always in view. */
@@ -27,11 +29,13 @@ const INSET = 8;
 export function createChartScale(
   points: readonly ChartPoint[],
   { width, height }: Size,
-  { xRange, minYSpan = 1, baselineY }: ChartAxes,
+  { xRange, yRange, minYSpan = 1, baselineY }: ChartAxes,
 ): ChartScale {
   const [minX, maxX] = xRange ?? [points[0].x, points[points.length - 1].x];
-  const minY = points.reduce((min, { y }) => Math.min(min, y), baselineY ?? Infinity);
-  const maxY = points.reduce((max, { y }) => Math.max(max, y), baselineY ?? -Infinity);
+  const [minY, maxY] = yRange ?? [
+    points.reduce((min, { y }) => Math.min(min, y), baselineY ?? Infinity),
+    points.reduce((max, { y }) => Math.max(max, y), baselineY ?? -Infinity),
+  ];
   const xSpan = maxX - minX;
   const ySpan = Math.max(maxY - minY, minYSpan);
   const middleY = (minY + maxY) / 2;
