@@ -3,5 +3,5 @@ import type { Notifications } from '@/ports/notifications';
 import type { HealthAdapters } from '@/ports/health';
 
 export function createHealthAdapters(core: CoreAdapters, notifications: Notifications): HealthAdapters {
-  return {};
+  return {} as HealthAdapters;
 }

@@ -1,3 +1,12 @@
+CREATE TABLE `health_samples` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`value` real NOT NULL,
+	`date` text NOT NULL,
+	`source` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `health_samples_date` ON `health_samples` (`date`);--> statement-breakpoint
 CREATE TABLE `downloads` (
 	`sequence_number` integer PRIMARY KEY NOT NULL,
 	`episode_id` text NOT NULL,

@@ -1,5 +1,12 @@
 import type { HealthAdapters } from '@/ports/health';
+import { FakeHealthSource } from './healthSource';
+import { FakeHeartRateSensor } from './heartRateSensor';
+import { FakeWatchLink } from './watchLink';
 
 export function createHealthFakes() {
-  return {} satisfies HealthAdapters;
+  return {
+    healthSource: new FakeHealthSource(),
+    heartRateSensor: new FakeHeartRateSensor(),
+    watchLink: new FakeWatchLink(),
+  } satisfies HealthAdapters;
 }
