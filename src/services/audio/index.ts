@@ -1,14 +1,9 @@
 import type { CoreServices, Lifecycle } from '../core';
 import type { PodcastServices } from '../podcasts';
+import { createCueSpeaker, type CueSpeaker } from './cueSpeaker';
+import { createDuckablePlayer } from './duckablePlayer';
 
-export interface CueSpeaker {
-  /**
-   * Speaks `text` over the podcast or other apps' audio, interrupting a cue in progress. It resolves when
-   * the cue has ended, also after a speech error or timeout, and never rejects.
-   */
-  speakCue(text: string): Promise<void>;
-  stopCue(): Promise<void>;
-}
+export type { CueSpeaker };
 
 export interface AudioServices extends Lifecycle {
   cues: CueSpeaker;
@@ -18,10 +13,6 @@ export function createAudioServices(
   core: CoreServices,
   _features: { podcasts: PodcastServices },
 ): AudioServices {
-  const { speech } = core.adapters;
-  return {
-    cues: { speakCue: (text) => speech.speak(text).catch(() => undefined), stopCue: () => speech.stop() },
-    async start() {},
-    async stop() {},
-  };
+  const cues = createCueSpeaker(core.adapters, createDuckablePlayer(core.adapters.audioPlayer));
+  return { cues, async start() {}, stop: () => cues.stopCue() };
 }
