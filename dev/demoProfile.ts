@@ -1,3 +1,3 @@
-import type { NewProfile } from '@/services/core/settingsService';
+import type { ProfileFields } from '@/domain/profile/profileForm';
 
-export const DEMO_PROFILE: NewProfile = { birthYear: 1991, sex: null, maxHr: 187, units: 'km' };
+export const DEMO_PROFILE: ProfileFields = { birthYear: 1991, sex: null, maxHr: 187, units: 'km' };

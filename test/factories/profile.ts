@@ -1,3 +1,3 @@
-import type { NewProfile } from '@/services/core/settingsService';
+import type { ProfileFields } from '@/domain/profile/profileForm';
 
-export const TEST_PROFILE: NewProfile = { birthYear: 1990, sex: null, maxHr: null, units: 'km' };
+export const TEST_PROFILE: ProfileFields = { birthYear: 1990, sex: null, maxHr: null, units: 'km' };

@@ -1,10 +1,13 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '@/ports/sql';
 
 export const APP_DATABASE_NAME = 'farstride.db';
 
 export async function openSqliteConnection(databaseName: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(databaseName);
+  return createSqlConnection(await openDatabaseAsync(databaseName));
+}
+
+export function createSqlConnection(database: SQLiteDatabase): SqlConnection {
   return {
     async execute(sql, params = []) {
       const statement = await database.prepareAsync(sql);

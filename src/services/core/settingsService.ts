@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Preferences } from '@/domain/profile/preferences';
 import { DEFAULT_PROFILE_SETTINGS, type Profile, type ProfileSettings } from '@/domain/profile/profile';
+import type { ProfileFields } from '@/domain/profile/profileForm';
 import type { CoreAdapters } from '@/ports/core';
 import {
   createSettingsStore,
@@ -13,14 +14,12 @@ import { logError } from '@/utils/errors';
 
 export const SETTINGS_KEY = 'farstride.settings.v1';
 
-export type NewProfile = Pick<Profile, 'birthYear' | 'sex' | 'maxHr' | 'units'>;
-
 export interface SettingsService {
   store: StoreApi<SettingsState>;
   /** Returns the defaults before onboarding. */
   getProfileSettings(): ProfileSettings;
   getPreferences(): Preferences;
-  createProfile(values: NewProfile): Promise<void>;
+  createProfile(values: ProfileFields): Promise<void>;
   updateProfile(changes: Partial<Profile>): Promise<void>;
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
   replaceSettings(settings: SettingsState): Promise<void>;
