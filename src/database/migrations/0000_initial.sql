@@ -1,3 +1,17 @@
+CREATE TABLE `bookmarks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`route_id` text,
+	`run_id` text,
+	`type` text NOT NULL,
+	`note` text,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `bookmarks_route_id` ON `bookmarks` (`route_id`);--> statement-breakpoint
+CREATE INDEX `bookmarks_run_id` ON `bookmarks` (`run_id`);--> statement-breakpoint
 CREATE TABLE `health_samples` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
@@ -54,4 +68,33 @@ CREATE TABLE `podcast_feeds` (
 	`refreshed_at` integer
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `podcast_feeds_url_unique` ON `podcast_feeds` (`url`);
+CREATE UNIQUE INDEX `podcast_feeds_url_unique` ON `podcast_feeds` (`url`);--> statement-breakpoint
+CREATE TABLE `route_lines` (
+	`route_id` text PRIMARY KEY NOT NULL,
+	`points` blob NOT NULL,
+	`waypoint_indexes` text,
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `routes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`source` text NOT NULL,
+	`distance_m` real NOT NULL,
+	`elevation_gain_m` real,
+	`preview_line` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `turns` (
+	`route_id` text NOT NULL,
+	`index` integer NOT NULL,
+	`point_index` integer NOT NULL,
+	`direction` text NOT NULL,
+	`bearing_change_deg` real NOT NULL,
+	`distance_m` real NOT NULL,
+	`is_turnaround` integer NOT NULL,
+	PRIMARY KEY(`route_id`, `index`),
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE cascade
+);

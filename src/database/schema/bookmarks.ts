@@ -1,0 +1,18 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { BookmarkType } from '@/domain/bookmarks/types';
+import { routes } from './routes';
+
+export const bookmarks = sqliteTable(
+  'bookmarks',
+  {
+    id: text().primaryKey(),
+    routeId: text().references(() => routes.id, { onDelete: 'set null' }),
+    runId: text(),
+    type: text().$type<BookmarkType>().notNull(),
+    note: text(),
+    lat: real().notNull(),
+    lon: real().notNull(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('bookmarks_route_id').on(table.routeId), index('bookmarks_run_id').on(table.runId)],
+);

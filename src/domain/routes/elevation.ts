@@ -1,0 +1,73 @@
+import { getCumulativeDistances } from '../geo/line';
+import type { RoutePoint } from './types';
+
+const SMOOTHING_RADIUS_M = 50;
+/** A change of 2 m or less is noise. The excess absorbs the rounding error of the running sum. */
+const NOISE_LIMIT_M = 2 + 1e-6;
+
+/**
+ * Averages each point's elevation over the points within 50 m along the line. A point without an
+ * elevation stays null and does not count towards its neighbors' average.
+ */
+export function smoothElevations(
+  points: readonly RoutePoint[],
+  distancesM: ArrayLike<number>,
+): (number | null)[] {
+  let startIndex = 0;
+  let endIndex = 0;
+  let sumM = 0;
+  let sampleCount = 0;
+
+  return points.map((point, index) => {
+    while (endIndex < points.length && distancesM[endIndex] - distancesM[index] <= SMOOTHING_RADIUS_M) {
+      const { ele } = points[endIndex++];
+      if (ele === null) continue;
+      sumM += ele;
+      sampleCount++;
+    }
+    while (distancesM[index] - distancesM[startIndex] > SMOOTHING_RADIUS_M) {
+      const { ele } = points[startIndex++];
+      if (ele === null) continue;
+      sumM -= ele;
+      sampleCount--;
+    }
+    return point.ele === null ? null : sumM / sampleCount;
+  });
+}
+
+/**
+ * Sums the smoothed rises above 2 m, each measured from the last accepted elevation.
+ * Returns null when no point has an elevation.
+ */
+export function calculateElevationGainM(
+  points: readonly RoutePoint[],
+  distancesM: ArrayLike<number> = getCumulativeDistances(points),
+): number | null {
+  let acceptedM: number | null = null;
+  let gainM = 0;
+  for (const elevationM of smoothElevations(points, distancesM)) {
+    if (elevationM === null) continue;
+    acceptedM ??= elevationM;
+    if (Math.abs(elevationM - acceptedM) <= NOISE_LIMIT_M) continue;
+    gainM += Math.max(0, elevationM - acceptedM);
+    acceptedM = elevationM;
+  }
+  return acceptedM === null ? null : gainM;
+}
+
+export interface ElevationSample {
+  distanceM: number;
+  elevationM: number;
+}
+
+/** Returns the smoothed elevation of each point that has one. */
+export function createElevationProfile(
+  points: readonly RoutePoint[],
+  distancesM: ArrayLike<number> = getCumulativeDistances(points),
+): ElevationSample[] {
+  const profile: ElevationSample[] = [];
+  smoothElevations(points, distancesM).forEach((elevationM, index) => {
+    if (elevationM !== null) profile.push({ distanceM: distancesM[index], elevationM });
+  });
+  return profile;
+}
