@@ -98,3 +98,35 @@ CREATE TABLE `turns` (
 	PRIMARY KEY(`route_id`, `index`),
 	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+CREATE TABLE `runs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`route_id` text,
+	`route_name` text,
+	`is_reversed` integer NOT NULL,
+	`is_route_completed` integer NOT NULL,
+	`state` text NOT NULL,
+	`started_at` integer NOT NULL,
+	`ended_at` integer,
+	`distance_m` real NOT NULL,
+	`moving_time_s` integer NOT NULL,
+	`elevation_gain_m` real,
+	`avg_hr` integer,
+	`off_route_count` integer NOT NULL,
+	`step_count` integer,
+	`workout` text,
+	`session_type` text,
+	`preview_line` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `runs_state_ended_at` ON `runs` (`state`,`ended_at`);--> statement-breakpoint
+CREATE INDEX `runs_route_id` ON `runs` (`route_id`);--> statement-breakpoint
+CREATE TABLE `trace_batches` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`run_id` text NOT NULL,
+	`segment_index` integer NOT NULL,
+	`points` blob NOT NULL,
+	FOREIGN KEY (`run_id`) REFERENCES `runs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `trace_batches_run_id` ON `trace_batches` (`run_id`);
