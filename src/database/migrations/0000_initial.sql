@@ -21,6 +21,40 @@ CREATE TABLE `health_samples` (
 );
 --> statement-breakpoint
 CREATE INDEX `health_samples_date` ON `health_samples` (`date`);--> statement-breakpoint
+CREATE TABLE `map_cells` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`map_id` text NOT NULL,
+	`level` text NOT NULL,
+	`row` integer NOT NULL,
+	`column` integer NOT NULL,
+	`geometry` blob NOT NULL,
+	`way_names` text NOT NULL,
+	FOREIGN KEY (`map_id`) REFERENCES `offline_maps`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `map_cells_position` ON `map_cells` (`level`,`row`,`column`);--> statement-breakpoint
+CREATE INDEX `map_cells_map` ON `map_cells` (`map_id`);--> statement-breakpoint
+CREATE TABLE `map_path_names` (
+	`map_id` text NOT NULL,
+	`name` text NOT NULL,
+	`search_key` text NOT NULL,
+	`way_class` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	FOREIGN KEY (`map_id`) REFERENCES `offline_maps`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `map_path_names_map` ON `map_path_names` (`map_id`);--> statement-breakpoint
+CREATE TABLE `offline_maps` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`outline` text NOT NULL,
+	`way_count` integer NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`is_complete` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `downloads` (
 	`sequence_number` integer PRIMARY KEY NOT NULL,
 	`episode_id` text NOT NULL,

@@ -38,3 +38,24 @@ export interface NamedPath extends Coordinate {
   /** Name of the offline map that has it. */
   mapName: string;
 }
+
+export interface WayAttributes {
+  wayClass: WayClass;
+  name: string | null;
+}
+
+export interface WayPoints {
+  latitudesE7: number[];
+  longitudesE7: number[];
+}
+
+export interface OfflineMap {
+  id: string;
+  name: string;
+  /** A closed ring around the map's ways. */
+  outline: Coordinate[];
+  wayCount: number;
+  /** Size of the stored cells. */
+  sizeBytes: number;
+  createdAt: number;
+}
