@@ -55,6 +55,12 @@ CREATE TABLE `offline_maps` (
 	`is_complete` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `play_queue_entries` (
+	`episode_id` text PRIMARY KEY NOT NULL,
+	`sort_index` integer NOT NULL,
+	FOREIGN KEY (`episode_id`) REFERENCES `episodes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `downloads` (
 	`sequence_number` integer PRIMARY KEY NOT NULL,
 	`episode_id` text NOT NULL,

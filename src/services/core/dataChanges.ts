@@ -8,7 +8,6 @@ export const DATA_TOPICS = [
   'coach',
   'feeds',
   'episodes',
-  'queue',
   'maps',
   'permissions',
 ] as const;

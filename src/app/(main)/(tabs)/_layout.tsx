@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { FloatingTabBar, TABS } from '@/components/root/FloatingTabBar';
 import { useBottomPadding, useLayoutSize } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/useTheme';
@@ -17,6 +18,7 @@ export default function TabsLayout(): ReactNode {
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
         tabBar={(props) => (
           <View onLayout={handleDockLayout} className="absolute inset-x-4 gap-2" style={{ bottom }}>
+            <MiniPlayer />
             <FloatingTabBar {...props} />
           </View>
         )}

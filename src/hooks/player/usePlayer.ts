@@ -1,0 +1,42 @@
+import type { RunFill } from '@/domain/player/fillRun';
+import type { PlayerState } from '@/store/playerStore';
+import { useAction, type Action } from '../useAction';
+import { useServices, useServiceStore } from '../useServices';
+
+export function usePlayerState<Selection>(selector: (state: PlayerState) => Selection): Selection {
+  return useServiceStore(useServices().audio.player.store, selector);
+}
+
+interface PlayerActions {
+  playEpisode: (episodeId: string) => void;
+  togglePlayback: () => void;
+  seekTo: (positionS: number) => void;
+  skipBy: (offsetS: number) => void;
+  enqueueEpisode: (episodeId: string) => void;
+  dequeueEpisode: (episodeId: string) => void;
+  moveEpisode: (episodeId: string, upNextIndex: number) => void;
+  clearQueue: () => void;
+}
+
+export function usePlayerActions(): PlayerActions {
+  const { player } = useServices().audio;
+  const { mutate } = useAction(
+    (runCommand: () => Promise<void>) => runCommand(),
+    "The player couldn't do that. Try again.",
+  );
+  return {
+    playEpisode: (episodeId) => mutate(() => player.playEpisode(episodeId)),
+    togglePlayback: () => mutate(() => player.togglePlayback()),
+    seekTo: (positionS) => mutate(() => player.seekTo(positionS)),
+    skipBy: (offsetS) => mutate(() => player.skipBy(offsetS)),
+    enqueueEpisode: (episodeId) => mutate(() => player.enqueueEpisode(episodeId)),
+    dequeueEpisode: (episodeId) => mutate(() => player.dequeueEpisode(episodeId)),
+    moveEpisode: (episodeId, upNextIndex) => mutate(() => player.moveEpisode(episodeId, upNextIndex)),
+    clearQueue: () => mutate(() => player.clearQueue()),
+  };
+}
+
+/** The input is the run's estimated duration in seconds. */
+export function useFillRun(): Action<number, RunFill> {
+  return useAction(useServices().audio.player.fillRun, "Couldn't queue your episodes.");
+}
