@@ -22,6 +22,8 @@ function createQueries(execute: SqlConnection['execute']): Queries {
       const rows = await execute(sql, params);
       return { rows: method === 'get' ? rows[0] : rows };
     },
+    // The proxy driver reads `casing` only from its third parameter.
+    undefined,
     { casing: 'snake_case' },
   );
 }
