@@ -7,7 +7,8 @@ CREATE TABLE `bookmarks` (
 	`lat` real NOT NULL,
 	`lon` real NOT NULL,
 	`created_at` integer NOT NULL,
-	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE set null
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`run_id`) REFERENCES `runs`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `bookmarks_route_id` ON `bookmarks` (`route_id`);--> statement-breakpoint

@@ -1,10 +1,11 @@
-import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import type { Route, RoutePoint, RouteSummary } from '@/domain/routes/types';
 import type { Queries } from '../database';
 import { insertRows } from '../insertRows';
 import { decodeRoutePoints, encodeRoutePoints } from '../routePointCodec';
 import { bookmarks } from '../schema/bookmarks';
 import { routeLines, routes, turns } from '../schema/routes';
+import { runs } from '../schema/runs';
 
 /** Newest first. */
 export function listRoutes(queries: Queries): Promise<RouteSummary[]> {
@@ -63,6 +64,16 @@ export async function renameRoute(
   updatedAt: number,
 ): Promise<void> {
   await queries.update(routes).set({ name, updatedAt }).where(eq(routes.id, id));
+}
+
+/** True while a run on the route is neither saved nor discarded. */
+export async function hasUnfinishedRun(queries: Queries, routeId: string): Promise<boolean> {
+  const isUnfinished = inArray(runs.state, ['active', 'paused', 'ended']);
+  const rows = await queries
+    .select({ id: runs.id })
+    .from(runs)
+    .where(and(eq(runs.routeId, routeId), isUnfinished));
+  return rows.length > 0;
 }
 
 /** Keeps the route's runs and the bookmarks that were added during them. Call it in a transaction. */

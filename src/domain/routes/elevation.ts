@@ -35,29 +35,11 @@ export function smoothElevations(
   });
 }
 
-/**
- * Sums the smoothed rises above 2 m, each measured from the last accepted elevation.
- * Returns null when no point has an elevation.
- */
-export function calculateElevationGainM(
-  points: readonly RoutePoint[],
-  distancesM: ArrayLike<number> = getCumulativeDistances(points),
-): number | null {
-  let acceptedM: number | null = null;
-  let gainM = 0;
-  for (const elevationM of smoothElevations(points, distancesM)) {
-    if (elevationM === null) continue;
-    acceptedM ??= elevationM;
-    if (Math.abs(elevationM - acceptedM) <= NOISE_LIMIT_M) continue;
-    gainM += Math.max(0, elevationM - acceptedM);
-    acceptedM = elevationM;
-  }
-  return acceptedM === null ? null : gainM;
-}
-
 export interface ElevationSample {
   distanceM: number;
   elevationM: number;
+  /** The sum of the rises above 2 m up to this sample, each measured from the last accepted elevation. */
+  gainM: number;
 }
 
 /** Returns the smoothed elevation of each point that has one. */
@@ -66,8 +48,24 @@ export function createElevationProfile(
   distancesM: ArrayLike<number> = getCumulativeDistances(points),
 ): ElevationSample[] {
   const profile: ElevationSample[] = [];
+  let acceptedM: number | undefined;
+  let gainM = 0;
   smoothElevations(points, distancesM).forEach((elevationM, index) => {
-    if (elevationM !== null) profile.push({ distanceM: distancesM[index], elevationM });
+    if (elevationM === null) return;
+    acceptedM ??= elevationM;
+    if (Math.abs(elevationM - acceptedM) > NOISE_LIMIT_M) {
+      gainM += Math.max(0, elevationM - acceptedM);
+      acceptedM = elevationM;
+    }
+    profile.push({ distanceM: distancesM[index], elevationM, gainM });
   });
   return profile;
+}
+
+/** Returns null when no point has an elevation. */
+export function calculateElevationGainM(
+  points: readonly RoutePoint[],
+  distancesM?: ArrayLike<number>,
+): number | null {
+  return createElevationProfile(points, distancesM).at(-1)?.gainM ?? null;
 }

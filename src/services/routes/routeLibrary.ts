@@ -52,8 +52,10 @@ export function createRouteLibrary(
     listRoutes: () => repository.listRoutes(database.queries),
 
     async getRoute(id, options) {
-      const route = await repository.findRoute(database.queries, id);
-      return route && options?.isReversed ? reverseRoute(route) : route;
+      const storedRoute = await repository.findRoute(database.queries, id);
+      if (!storedRoute) return null;
+      const route = options?.isReversed ? reverseRoute(storedRoute) : storedRoute;
+      return { ...route, turns: await maps.nameTurns(route.points, route.turns) };
     },
 
     async createRoute({ source, waypoints = [], ...content }) {
@@ -88,7 +90,12 @@ export function createRouteLibrary(
     },
 
     async deleteRoute(id) {
-      await database.runTransaction((transaction) => repository.deleteRoute(transaction, id));
+      await database.runTransaction(async (transaction) => {
+        if (await repository.hasUnfinishedRun(transaction, id)) {
+          throw new UserFacingError('Save or discard your run on this route before deleting it.');
+        }
+        await repository.deleteRoute(transaction, id);
+      });
       dataChanges.notify('routes', 'bookmarks', 'runs');
     },
   };
