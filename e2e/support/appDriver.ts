@@ -45,6 +45,11 @@ export class AppDriver {
     await this.root.getByLabel(label, { exact: true }).and(this.page.locator('input, textarea')).fill(text);
   }
 
+  /** Scrolls until `text` is at the top of its screen. */
+  async scrollToTop(text: string | RegExp) {
+    await this.getText(text).evaluate((element) => element.scrollIntoView());
+  }
+
   async openTab(name: 'Routes' | 'Run' | 'Coach' | 'Settings') {
     await this.root.getByRole('tab', { name }).click();
   }

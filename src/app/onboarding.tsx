@@ -1,11 +1,20 @@
-import type { ReactNode } from 'react';
-import { Header } from '@/components/ui/Header';
-import { ScrollScreen } from '@/components/ui/Screen';
+import { useState, type ReactNode } from 'react';
+import { PermissionsStep } from '@/components/onboarding/PermissionsStep';
+import { ProfileStep } from '@/components/onboarding/ProfileStep';
+import { WelcomeStep } from '@/components/onboarding/WelcomeStep';
+import { useProfileForm } from '@/hooks/settings/useProfileForm';
 
 export default function OnboardingScreen(): ReactNode {
-  return (
-    <ScrollScreen>
-      <Header overline="Welcome to" title="Farstride" />
-    </ScrollScreen>
-  );
+  const [step, setStep] = useState<'welcome' | 'permissions' | 'profile'>('welcome');
+  // Held here so that going back a step keeps what was typed.
+  const form = useProfileForm();
+
+  switch (step) {
+    case 'welcome':
+      return <WelcomeStep onContinue={() => setStep('permissions')} />;
+    case 'permissions':
+      return <PermissionsStep onBack={() => setStep('welcome')} onContinue={() => setStep('profile')} />;
+    case 'profile':
+      return <ProfileStep form={form} onBack={() => setStep('permissions')} />;
+  }
 }

@@ -12,5 +12,14 @@ export type StatusTone = 'accent' | 'info' | 'warning' | 'danger';
 /** Colors of text and icons. `onFill` is for the `*Fill` backgrounds. */
 export type Tone = StatusTone | 'primary' | 'secondary' | 'onFill';
 
+/** The background class of each heart-rate zone. */
+export const ZONE_FILL_CLASSES = {
+  1: 'bg-map-trace',
+  2: 'bg-info-fill',
+  3: 'bg-accent-fill',
+  4: 'bg-warning-fill',
+  5: 'bg-danger-fill',
+};
+
 export const GUTTER = 16;
 export const ITEM_GAP = 12;

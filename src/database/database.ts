@@ -13,6 +13,7 @@ export interface Database {
   queries: Queries;
   /** Runs `work` with exclusive access to the connection, and rolls back when it rejects. */
   runTransaction<Result>(work: (transaction: Queries) => Promise<Result>): Promise<Result>;
+  getSizeBytes(): Promise<number>;
   close(): Promise<void>;
 }
 
@@ -31,6 +32,8 @@ function createQueries(execute: SqlConnection['execute']): Queries {
 /** Configures and migrates the database. On failure it closes `connection` and leaves the file unchanged. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   try {
+    // Returns the space of deleted maps and runs to the phone. It takes effect only before the first write.
+    await connection.execute('PRAGMA auto_vacuum = FULL');
     await connection.execute('PRAGMA journal_mode = WAL');
     await migrateDatabase(connection, migrations);
     // Enabled after migrating: a migration that rebuilds a table must not cascade its DROP TABLE.
@@ -45,6 +48,12 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   return {
     queries: createQueries((sql, params) => mutex.runExclusive(() => connection.execute(sql, params))),
     runTransaction: (work) => mutex.runExclusive(() => runInTransaction(connection, () => work(transaction))),
+    getSizeBytes: () =>
+      mutex.runExclusive(async () => {
+        const [[pageCount]] = await connection.execute('PRAGMA page_count');
+        const [[pageSize]] = await connection.execute('PRAGMA page_size');
+        return Number(pageCount) * Number(pageSize);
+      }),
     close: () => mutex.runExclusive(() => connection.close()),
   };
 }

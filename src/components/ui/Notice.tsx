@@ -23,7 +23,7 @@ export function Notice({
   return (
     <View
       role="status"
-      className={`min-h-11 flex-row items-center gap-2.5 rounded-chip px-3 ${TINT_CLASSES[tone]}`}
+      className={`min-h-11 flex-row items-center gap-2.5 rounded-chip pl-3 pr-2 ${TINT_CLASSES[tone]}`}
     >
       <Icon name={icon} size={18} tone={tone} />
       <AppText variant="caption" className="flex-1 py-2.5">

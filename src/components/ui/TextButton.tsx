@@ -12,7 +12,7 @@ interface TextButtonProps {
 /** A secondary action without a surface. */
 export function TextButton({ label, onPress, tone = 'accent' }: TextButtonProps): ReactNode {
   return (
-    <PressableArea aria-label={label} onPress={onPress} className="items-center justify-center px-1">
+    <PressableArea aria-label={label} onPress={onPress} className="items-center justify-center px-2">
       <AppText variant="chip" tone={tone}>
         {label}
       </AppText>

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+
+export function LibrarySettings(): ReactNode {
+  return (
+    <RowGroup>
+      <ListRow
+        icon="mic"
+        tone="info"
+        label="Podcasts"
+        description="Shows, downloads and audio files"
+        onPress={() => router.push('/podcasts')}
+      />
+      <ListRow
+        icon="layers"
+        tone="info"
+        label="Offline maps"
+        description="Paths under your routes, without a signal"
+        onPress={() => router.push('/offline-maps')}
+      />
+    </RowGroup>
+  );
+}
