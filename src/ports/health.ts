@@ -20,7 +20,7 @@ export interface HealthSource {
   requestAccess(): Promise<HealthAccess>;
   /** Opens the screen where the runner changes the permissions, or installs or updates the store. */
   openSettings(): Promise<void>;
-  /** True while the store is encrypted because the phone is locked. Reads reject meanwhile. */
+  /** True while reads are withheld: on a locked iPhone, and on Android in the background unless allowed. */
   isLocked(): Promise<boolean>;
   readMeasurements(metric: HealthMetric, range: TimeRange): Promise<Measurement[]>;
   readSleep(range: TimeRange): Promise<SleepInterval[]>;

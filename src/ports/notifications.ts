@@ -11,12 +11,16 @@ export type RunNotificationAction = 'pause' | 'resume' | 'bookmark' | 'enable_sa
 export interface Notifications {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Starts or updates Android's foreground service notification, with Pause or Resume and Bookmark. */
+  /**
+   * Starts or updates Android's foreground service notification, with Pause or Resume and Bookmark.
+   * It does nothing on iOS, and while Android forbids the start: in the background or without location.
+   */
   showRunStatus(status: NotificationContent & { isPaused: boolean }): Promise<void>;
   /** Stops the foreground service and removes the run's notifications. */
   hideRunStatus(): Promise<void>;
   /** `offersSaverMode` adds the `enable_saver` action. */
   showBatteryWarning(warning: NotificationContent & { offersSaverMode: boolean }): Promise<void>;
+  /** An action that is pressed while nobody subscribes is delivered to the next subscriber. */
   subscribeToRunActions(listener: (action: RunNotificationAction) => void): Unsubscribe;
   /** Posts the workout steps for a watch to mirror. */
   showWorkout(content: NotificationContent): Promise<void>;

@@ -9,13 +9,14 @@ export type LocationAccess = PermissionStatus | 'approximate' | 'services_disabl
 
 export interface LocationSource {
   getAccess(): Promise<LocationAccess>;
-  /** Requests while-in-use permission. */
+  /** Offers to switch on location services when they are off, and requests while-in-use permission. */
   requestAccess(): Promise<LocationAccess>;
   /**
    * Delivers fixes until `stopTracking`, also with the screen off. The first call must be made in the
    * foreground. A further call replaces `mode` and `listener`.
    */
   startTracking(mode: GpsMode, listener: (fix: Fix) => void): Promise<void>;
+  /** Also ends tracking that the OS resumed from an earlier process. */
   stopTracking(): Promise<void>;
   /** Delivers fixes in the foreground only, independently of tracking. */
   watchPosition(listener: (fix: Fix) => void): Unsubscribe;
