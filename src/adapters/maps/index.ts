@@ -1,5 +1,10 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import type { MapAdapters } from '@/ports/maps';
+import { GoogleMapView } from './GoogleMapView';
 
 export function createMapAdapters(): MapAdapters {
-  return {};
+  // Mounting Google Maps without a key crashes the app.
+  const hasKey = Constants.expoConfig?.extra?.googleMaps?.[Platform.OS] === true;
+  return { mapView: hasKey ? { Component: GoogleMapView } : null };
 }

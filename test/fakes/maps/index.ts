@@ -1,5 +1,6 @@
 import type { MapAdapters } from '@/ports/maps';
+import { FakeMapView } from './mapView';
 
 export function createMapFakes() {
-  return {} satisfies MapAdapters;
+  return { mapView: new FakeMapView() } satisfies MapAdapters;
 }

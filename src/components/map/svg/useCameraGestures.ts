@@ -1,0 +1,85 @@
+import {
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  type ComposedGesture,
+} from 'react-native-gesture-handler';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { MOTION_DURATION_MS } from '@/constants/motion';
+import { hasDrifted } from '@/domain/map/frame';
+import type { MapSize } from '@/domain/map/types';
+import { convertToMapCamera, moveCamera, zoomCamera, type WorldCamera } from '@/domain/map/worldCamera';
+import type { MapViewProps } from '@/ports/maps';
+
+/** More than a marker's drag needs, so that dragging a waypoint never pans the map. */
+const MIN_PAN_DISTANCE_PX = 10;
+/** Above this speed, a released drag glides on for as far as it would travel in `GLIDE_TIME_S`. */
+const MIN_GLIDE_SPEED_PX_PER_S = 300;
+const GLIDE_TIME_S = 0.11;
+const MAX_GLIDE_DISTANCE_PX = 200;
+const GLIDE_TIMING = { duration: MOTION_DURATION_MS.slow, easing: Easing.out(Easing.cubic) };
+/** A pinch scales the drawn frame until the zoom has changed by this much. */
+const MAX_UNREPORTED_ZOOM_CHANGE = 0.5;
+
+/** Moves `liveCamera` on the UI thread, and reports it to React only when a new frame must be drawn. */
+export function useCameraGestures(
+  liveCamera: SharedValue<WorldCamera>,
+  { width, height }: MapSize,
+  { isPanEnabled, onGesture }: Pick<MapViewProps, 'isPanEnabled' | 'onGesture'>,
+): ComposedGesture {
+  const reportedCamera = useSharedValue<WorldCamera | null>(null);
+  const reportCamera = (camera: WorldCamera, isSettled: boolean): void =>
+    onGesture(convertToMapCamera(camera), isSettled);
+
+  function updateCamera(camera: WorldCamera): void {
+    'worklet';
+    liveCamera.set(camera);
+    const last = reportedCamera.get();
+    if (last && !hasDrifted(last, camera) && Math.abs(camera.zoom - last.zoom) < MAX_UNREPORTED_ZOOM_CHANGE)
+      return;
+    reportedCamera.set(camera);
+    scheduleOnRN(reportCamera, camera, false);
+  }
+
+  function settleCamera(camera: WorldCamera): void {
+    'worklet';
+    reportedCamera.set(null);
+    scheduleOnRN(reportCamera, camera, true);
+  }
+
+  const pan = usePanGesture({
+    testID: 'map-pan',
+    minPointers: isPanEnabled ? 1 : 2,
+    minDistance: MIN_PAN_DISTANCE_PX,
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) => {
+      'worklet';
+      updateCamera(moveCamera(liveCamera.get(), { x: -changeX, y: -changeY }));
+    },
+    onDeactivate: ({ velocityX, velocityY }) => {
+      'worklet';
+      const speed = Math.hypot(velocityX, velocityY);
+      const glideTimeS =
+        speed < MIN_GLIDE_SPEED_PX_PER_S ? 0 : Math.min(GLIDE_TIME_S, MAX_GLIDE_DISTANCE_PX / speed);
+      const camera = moveCamera(liveCamera.get(), { x: -velocityX * glideTimeS, y: -velocityY * glideTimeS });
+      liveCamera.set(withTiming({ ...camera }, GLIDE_TIMING));
+      settleCamera(camera);
+    },
+  });
+
+  const pinch = usePinchGesture({
+    testID: 'map-pinch',
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
+      'worklet';
+      const focalOffset = { x: focalX - width / 2, y: focalY - height / 2 };
+      updateCamera(zoomCamera(liveCamera.get(), Math.log2(scaleChange), focalOffset));
+    },
+    onDeactivate: () => {
+      'worklet';
+      settleCamera(liveCamera.get());
+    },
+  });
+
+  return useSimultaneousGestures(pan, pinch);
+}

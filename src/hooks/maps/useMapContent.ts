@@ -1,0 +1,53 @@
+import { useMemo, useState } from 'react';
+import type { Coordinate } from '@/domain/geo/coordinate';
+import { canReuseFrame, createFrame, type MapFrame } from '@/domain/map/frame';
+import { createDistanceMarkers } from '@/domain/map/markers';
+import type { MapBookmark, MapCamera, MapMarker, MapPosition, MapSize } from '@/domain/map/types';
+import { getVisibleDistanceMarkers, getVisibleItems, removeOverlaps } from '@/domain/map/visibleMarkers';
+import { useUnits } from '../useSettings';
+
+export interface MarkerSources {
+  markers?: readonly MapMarker[];
+  /** Any number: they are thinned so that none overlap. */
+  bookmarks?: readonly MapBookmark[];
+  /** The line to mark kilometers or miles on. */
+  distanceMarkerLine?: readonly Coordinate[];
+  position?: MapPosition | null;
+}
+
+/** Returns the same frame for as long as it covers what `camera` shows. */
+export function useMapFrame(camera: MapCamera, size: MapSize): MapFrame {
+  const nextFrame = createFrame(camera, size);
+  const [frame, setFrame] = useState(nextFrame);
+  if (canReuseFrame(frame, nextFrame)) return frame;
+  setFrame(nextFrame);
+  return nextFrame;
+}
+
+/** Returns the markers to draw in `frame`, in drawing order. */
+export function useVisibleMarkers(
+  { markers = [], bookmarks, distanceMarkerLine, position }: MarkerSources,
+  frame: MapFrame,
+): MapMarker[] {
+  const units = useUnits();
+  const allDistanceMarkers = useMemo(
+    () => createDistanceMarkers(distanceMarkerLine ?? [], units),
+    [distanceMarkerLine, units],
+  );
+  const distanceMarkers = useMemo(
+    () => getVisibleDistanceMarkers(allDistanceMarkers, frame, units),
+    [allDistanceMarkers, frame, units],
+  );
+  const bookmarkMarkers = useMemo(
+    () =>
+      removeOverlaps(getVisibleItems(bookmarks ?? [], frame), frame).map(
+        ({ id, type, lat, lon }): MapMarker => ({ id, kind: 'bookmark', type, lat, lon }),
+      ),
+    [bookmarks, frame],
+  );
+
+  const visibleMarkers = [...distanceMarkers, ...bookmarkMarkers, ...getVisibleItems(markers, frame)];
+  if (!position) return visibleMarkers;
+  const { lat, lon, headingDeg } = position;
+  return [...visibleMarkers, { id: 'position', kind: 'position', lat, lon, headingDeg }];
+}
