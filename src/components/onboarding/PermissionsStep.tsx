@@ -55,7 +55,7 @@ export function PermissionsStep({ onBack, onContinue }: PermissionsStepProps): R
     >
       <Header overline="Step 2 of 3" title="Permissions" />
       <AppText tone="secondary" className="px-1">
-        Skip any of these. You can allow them later in Settings.
+        Skip any for now and allow it later in Settings.
       </AppText>
       <PermissionCard
         icon="navigate"

@@ -33,8 +33,9 @@ export function ListRow({
       {trailing}
     </>
   );
+  const accessibleName = [contentProps.label, value, contentProps.description].filter(Boolean).join(', ');
   return onPress ? (
-    <PressableArea onPress={onPress} className={ROW_CLASSES}>
+    <PressableArea aria-label={accessibleName} onPress={onPress} className={ROW_CLASSES}>
       {content}
     </PressableArea>
   ) : (

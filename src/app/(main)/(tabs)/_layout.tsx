@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
+import { DockScrim } from '@/components/root/DockScrim';
 import { FloatingTabBar, TABS } from '@/components/root/FloatingTabBar';
 import { useBottomPadding, useLayoutSize } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/useTheme';
@@ -11,16 +12,20 @@ export default function TabsLayout(): ReactNode {
   const backgroundColor = usePalette().background;
   const bottom = useBottomPadding();
   const [dockSize, handleDockLayout] = useLayoutSize();
+  const dockHeight = dockSize.height + bottom;
 
   return (
-    <DockHeightContext value={dockSize.height + bottom}>
+    <DockHeightContext value={dockHeight}>
       <Tabs
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
         tabBar={(props) => (
-          <View onLayout={handleDockLayout} className="absolute inset-x-4 gap-2" style={{ bottom }}>
-            <MiniPlayer />
-            <FloatingTabBar {...props} />
-          </View>
+          <>
+            <DockScrim height={dockHeight} />
+            <View onLayout={handleDockLayout} className="absolute inset-x-4 gap-2" style={{ bottom }}>
+              <MiniPlayer />
+              <FloatingTabBar {...props} />
+            </View>
+          </>
         )}
       >
         {Object.keys(TABS).map((name) => (
