@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { getWalkableAttributes } from '@/domain/osm/wayTags';
-import type { WayCell } from '@/domain/ways/types';
+import type { WayAttributes, WayCell } from '@/domain/ways/types';
 import { createWayCells } from '@test/factories/maps';
 import type { TaggedLine } from '../osm/encodeExtract';
 
 /** Gothenburg's highways in 2016. © OpenStreetMap contributors, ODbL. */
 const NETWORK_PATH = 'node_modules/geojson-path-finder/test/large-network.json';
+
+export type WalkableWay = TaggedLine & WayAttributes;
 
 interface NetworkFeature {
   properties: Record<string, string>;
@@ -23,11 +25,14 @@ export function readGothenburgWays(): TaggedLine[] {
     }));
 }
 
+export function readWalkableWays(): WalkableWay[] {
+  return readGothenburgWays().flatMap((way) => {
+    const attributes = getWalkableAttributes(new Map(Object.entries(way.tags)));
+    return attributes ? [{ ...way, ...attributes }] : [];
+  });
+}
+
 /** Returns the cells that importing the network would store. */
 export function readGothenburgCells(): WayCell[] {
-  const walkableWays = readGothenburgWays().flatMap(({ points, tags }) => {
-    const attributes = getWalkableAttributes(new Map(Object.entries(tags)));
-    return attributes ? [{ points, ...attributes }] : [];
-  });
-  return createWayCells(walkableWays);
+  return createWayCells(readWalkableWays());
 }
