@@ -1,0 +1,82 @@
+import type { Bookmark } from '../bookmarks/types';
+import { getCumulativeDistances } from '../geo/line';
+import { createElevationProfile, type ElevationSample } from '../routes/elevation';
+import type { Route, Turn } from '../routes/types';
+import { findClimbAhead, findClimbs, getRemainingClimbM, type Climb } from './climbs';
+import { findIndexAhead } from './findIndexAhead';
+import { findMinimum } from './findMinimum';
+import { LEAVE_DISTANCE_M } from './motion';
+import { createRouteLine, findProjections, type Projection, type RouteLine } from './routeLine';
+import type { BookmarkAhead, RouteProgress, TurnAhead } from './types';
+
+/** A turn up to this far after the previous one is announced with it. */
+const MAX_CHAIN_GAP_M = 40;
+/** Projections of a bookmark that are further apart along the line belong to separate passes. */
+const MIN_PASS_GAP_M = 100;
+
+/** A route with everything precomputed that navigation looks up. It does not change during a run. */
+export interface Course {
+  line: RouteLine;
+  /** The last one is the finish. */
+  turns: Turn[];
+  /** One entry for each time that the line passes a bookmark, with its distance from the start. */
+  bookmarkPasses: BookmarkAhead[];
+  profile: ElevationSample[];
+  climbs: Climb[];
+}
+
+function locateBookmark(line: RouteLine, bookmark: Bookmark): BookmarkAhead[] {
+  const projections = findProjections(line, bookmark, LEAVE_DISTANCE_M);
+  projections.sort((first, second) => first.progressM - second.progressM);
+  const passes: Projection[][] = [];
+  projections.forEach((projection, index) => {
+    if (index === 0 || projection.progressM - projections[index - 1].progressM > MIN_PASS_GAP_M)
+      passes.push([]);
+    passes[passes.length - 1].push(projection);
+  });
+  return passes.map((pass) => ({
+    bookmark,
+    distanceM: findMinimum(pass, ({ offsetM }) => offsetM).progressM,
+  }));
+}
+
+export function createCourse(
+  { points, turns }: Pick<Route, 'points' | 'turns'>,
+  bookmarks: readonly Bookmark[] = [],
+): Course {
+  const distancesM = getCumulativeDistances(points);
+  const line = createRouteLine(points, distancesM);
+  const profile = createElevationProfile(points, distancesM);
+  const bookmarkPasses = bookmarks
+    .flatMap((bookmark) => locateBookmark(line, bookmark))
+    .sort((first, second) => first.distanceM - second.distanceM);
+  return { line, turns, bookmarkPasses, profile, climbs: findClimbs(profile) };
+}
+
+export function findTurnAhead({ turns }: Course, progressM: number): TurnAhead {
+  const index = Math.min(findIndexAhead(turns, progressM), turns.length - 1);
+  const turn = turns[index];
+  const nextTurn = turns.at(index + 1);
+  const isChained =
+    nextTurn !== undefined && Math.round(nextTurn.distanceM - turn.distanceM) <= MAX_CHAIN_GAP_M;
+  return {
+    turn,
+    distanceM: Math.max(0, turn.distanceM - progressM),
+    chainedTurn: isChained ? nextTurn : null,
+  };
+}
+
+export function findBookmarkAhead({ bookmarkPasses }: Course, progressM: number): BookmarkAhead | null {
+  const pass = bookmarkPasses.at(findIndexAhead(bookmarkPasses, progressM));
+  return pass ? { bookmark: pass.bookmark, distanceM: pass.distanceM - progressM } : null;
+}
+
+export function getRouteProgress(course: Course, progressM: number): RouteProgress {
+  return {
+    progressM,
+    remainingM: course.line.lengthM - progressM,
+    remainingClimbM: getRemainingClimbM(course.profile, progressM),
+    nextClimb: findClimbAhead(course.profile, course.climbs, progressM),
+    nextBookmark: findBookmarkAhead(course, progressM),
+  };
+}
