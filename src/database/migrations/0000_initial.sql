@@ -140,6 +140,13 @@ CREATE TABLE `turns` (
 	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `run_checkpoints` (
+	`run_id` text PRIMARY KEY NOT NULL,
+	`saved_at` integer NOT NULL,
+	`state` text NOT NULL,
+	FOREIGN KEY (`run_id`) REFERENCES `runs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `runs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`route_id` text,
@@ -157,7 +164,8 @@ CREATE TABLE `runs` (
 	`step_count` integer,
 	`workout` text,
 	`session_type` text,
-	`preview_line` text NOT NULL
+	`preview_line` text NOT NULL,
+	FOREIGN KEY (`route_id`) REFERENCES `routes`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `runs_state_ended_at` ON `runs` (`state`,`ended_at`);--> statement-breakpoint

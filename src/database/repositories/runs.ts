@@ -1,6 +1,7 @@
-import { and, desc, eq, gte, lte } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, lte } from 'drizzle-orm';
 import type { Run, Trace } from '@/domain/recording/types';
 import type { Queries } from '../database';
+import { bookmarks } from '../schema/bookmarks';
 import { runs } from '../schema/runs';
 import { insertTrace } from './traces';
 
@@ -45,6 +46,15 @@ export async function updateRun(queries: Queries, runId: string, changes: Partia
   await queries.update(runs).set(changes).where(eq(runs.id, runId));
 }
 
+/** Leaves the bookmarks that a run added to a route with that route alone, so that they outlive the run. */
+export async function detachRouteBookmarks(queries: Queries, runId: string): Promise<void> {
+  await queries
+    .update(bookmarks)
+    .set({ runId: null })
+    .where(and(eq(bookmarks.runId, runId), isNotNull(bookmarks.routeId)));
+}
+
+/** Also deletes the run's trace, checkpoint and bookmarks. */
 export async function deleteRun(queries: Queries, runId: string): Promise<void> {
   await queries.delete(runs).where(eq(runs.id, runId));
 }

@@ -41,6 +41,21 @@ export async function insertTrace(queries: Queries, runId: string, trace: Trace)
   await insertRows(queries, traceBatches, rows);
 }
 
+export async function appendTraceBatch(
+  queries: Queries,
+  runId: string,
+  segmentIndex: number,
+  points: readonly TracePoint[],
+): Promise<void> {
+  await queries.insert(traceBatches).values({ runId, segmentIndex, points: encodeTracePoints(points) });
+}
+
+/** Call it in a transaction. */
+export async function replaceTrace(queries: Queries, runId: string, trace: Trace): Promise<void> {
+  await queries.delete(traceBatches).where(eq(traceBatches.runId, runId));
+  await insertTrace(queries, runId, trace);
+}
+
 /** Returns no segments for an unknown `runId`. */
 export async function getTrace(queries: Queries, runId: string): Promise<Trace> {
   const rows = await queries

@@ -1,14 +1,16 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import type { RunStatus } from '@/domain/recording/types';
+import type { RunState } from '@/domain/run/runState';
 import type { SessionType, Workout } from '@/domain/workout/types';
 import { bytes } from '../columnTypes';
+import { routes } from './routes';
 
 export const runs = sqliteTable(
   'runs',
   {
     id: text().primaryKey(),
-    routeId: text(),
+    routeId: text().references(() => routes.id, { onDelete: 'set null' }),
     routeName: text(),
     isReversed: integer({ mode: 'boolean' }).notNull(),
     isRouteCompleted: integer({ mode: 'boolean' }).notNull(),
@@ -44,3 +46,12 @@ export const traceBatches = sqliteTable(
   },
   (table) => [index('trace_batches_run_id').on(table.runId)],
 );
+
+/** What a launch needs to continue a run. The row exists until the run is saved or discarded. */
+export const runCheckpoints = sqliteTable('run_checkpoints', {
+  runId: text()
+    .primaryKey()
+    .references(() => runs.id, { onDelete: 'cascade' }),
+  savedAt: integer().notNull(),
+  state: text({ mode: 'json' }).$type<RunState>().notNull(),
+});

@@ -49,6 +49,10 @@ export function reverseNavigation(state: NavigationState, reversedCourse: Course
   };
 }
 
+export function getProgressM({ isFinished, match }: NavigationState, { line }: Course): number {
+  return isFinished ? line.lengthM : match.progressM;
+}
+
 export function isRouteCompleted({ hasArrived, skippedM }: NavigationState, { line }: Course): boolean {
   return hasArrived && skippedM <= Math.max(MAX_SILENT_JUMP_M, MAX_SKIPPED_FRACTION * line.lengthM);
 }

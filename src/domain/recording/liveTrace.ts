@@ -8,8 +8,6 @@ export interface LiveTrace {
   openLine: Coordinate[];
 }
 
-export const EMPTY_LIVE_TRACE: LiveTrace = { closedLines: [], openLine: [] };
-
 export function extendLiveTrace(trace: LiveTrace, point: Coordinate, startsSegment: boolean): LiveTrace {
   const { closedLines, openLine } = trace;
   if (!startsSegment && openLine.length < MAX_OPEN_POINT_COUNT) {

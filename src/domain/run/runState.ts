@@ -23,6 +23,8 @@ export interface RunState {
   /** A free run keeps the initial value. */
   navigation: NavigationState;
   workout: WorkoutState;
+  isMuted: boolean;
+  hasWarnedOfBattery: boolean;
 }
 
 /** The inputs of the run logic besides its state and the fix. */
@@ -60,6 +62,8 @@ export function createRunState(startedAt: number): RunState {
     splitTimes: { km: 0, mi: 0 },
     navigation: INITIAL_NAVIGATION,
     workout: INITIAL_WORKOUT_STATE,
+    isMuted: false,
+    hasWarnedOfBattery: false,
   };
 }
 
