@@ -2,7 +2,7 @@ import type { RunAdapters } from '@/ports/run';
 import type { DevFeature } from '../devFeature';
 import { appendLog } from '../panel/logStore';
 import { simulatedLocation, startGpsSimulator } from './gpsSimulator';
-import { simulatedNotifications } from './notifications';
+import { isRunNotificationActive, simulatedNotifications } from './notifications';
 import { permissionStore } from './permissions';
 import { RunControls } from './RunControls';
 import { simulatedBattery, simulatedPedometer } from './sensors';
@@ -21,7 +21,13 @@ export const runFeature: DevFeature<RunAdapters> = {
   connectServices(services) {
     // On a phone, a change in the system settings is noticed when the app returns to the foreground.
     permissionStore.subscribe(() => services.dataChanges.notify('permissions'));
-    startGpsSimulator(() => services.run.isRunInProgress());
+    const { store } = services.run;
+    followRun(store.getState().run);
+    store.subscribe(({ run }, { run: previousRun }) => {
+      if (run?.id !== previousRun?.id || run?.route !== previousRun?.route) followRun(run);
+    });
+    // The store is not updated in the background, but the notification is.
+    startGpsSimulator(isRunNotificationActive);
   },
   async grantPermissions() {
     permissionStore.setState({ location: 'granted', motion: 'granted', notifications: 'granted' });

@@ -35,6 +35,10 @@ async function cancelMorningTrigger(): Promise<void> {
   morningTriggerStore.setState({ content: null });
 }
 
+export function isRunNotificationActive(): boolean {
+  return notificationTrayStore.getState().runStatus?.actions.includes('pause') ?? false;
+}
+
 export function fireMorningTrigger(content: NotificationContent): void {
   logNotification(content);
   morningTriggers.emit();

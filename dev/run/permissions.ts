@@ -20,11 +20,14 @@ export const permissionStore = createDevStore<PermissionState>('permissions', {
   promptAnswer: 'granted',
 });
 
-/** As on a phone, only an undetermined permission shows a prompt. */
+/** As on a phone, a request shows a prompt only for an undetermined permission or disabled services. */
 export async function requestPermission<Name extends keyof Permissions>(
   name: Name,
 ): Promise<Permissions[Name]> {
   const state = permissionStore.getState();
   if (state[name] === 'undetermined') permissionStore.setState({ [name]: state.promptAnswer });
+  if (state[name] === 'services_disabled' && state.promptAnswer === 'granted') {
+    permissionStore.setState({ location: 'granted' });
+  }
   return permissionStore.getState()[name];
 }

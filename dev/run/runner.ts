@@ -1,4 +1,5 @@
 import type { RoutePoint } from '@/domain/routes/types';
+import type { RunSnapshot } from '@/store/activeRunStore';
 import { clamp } from '@/utils/math';
 import { createDevStore } from '../createDevStore';
 import { createCourse, findExitAngleRad, FREE_RUN_COURSE, getCoursePosition } from './course';
@@ -19,13 +20,6 @@ interface RunnerState {
   offsetAngleRad: number;
 }
 
-export interface FollowedRun {
-  id: string;
-  isReversed: boolean;
-  /** In the direction of travel; null for a free run. */
-  routePoints: readonly RoutePoint[] | null;
-}
-
 export const runnerControlStore = createDevStore<RunnerControls>('runnerControls', {
   speedMps: 1000 / 312,
   direction: 1,
@@ -43,8 +37,8 @@ const runnerStore = createDevStore<RunnerState>('runner', {
 let course = FREE_RUN_COURSE;
 
 /** Puts the runner on the course of `run`. A run that continues after a reload keeps its position. */
-export function followRun(run: FollowedRun | null): void {
-  course = run?.routePoints ? createCourse(run.routePoints) : FREE_RUN_COURSE;
+export function followRun(run: RunSnapshot | null): void {
+  course = run?.route ? createCourse(run.route.points) : FREE_RUN_COURSE;
   const runner = runnerStore.getState();
 
   if (!run) {

@@ -4,7 +4,7 @@ import { useAction } from '../useAction';
 import { useLocalQuery } from '../useLocalQuery';
 import { useServices } from '../useServices';
 
-export type BlockedLocationAccess = Exclude<LocationAccess, 'granted'>;
+type BlockedLocationAccess = Exclude<LocationAccess, 'granted'>;
 
 /** Why each state blocks a run, and the label of the button that resolves it. */
 export const LOCATION_ACCESS_TEXTS: Record<
@@ -38,8 +38,7 @@ export async function fixLocationAccess(
   { adapters, dataChanges }: Services,
   access: LocationAccess | undefined,
 ): Promise<void> {
-  if (access === 'denied' || access === 'approximate' || access === 'services_disabled')
-    await adapters.system.openSettings();
+  if (access === 'denied' || access === 'approximate') await adapters.system.openSettings();
   else await adapters.location.requestAccess();
   dataChanges.notify('permissions');
 }

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@/constants/theme';
+import { BOOKMARK_LABELS } from '@/domain/bookmarks/bookmarkDetails';
+import { createEndpointMarkers } from '@/domain/map/markers';
+import type { ProgressLine } from '@/domain/map/types';
+import type { BookmarkAhead } from '@/domain/navigation/types';
+import { useLiveBookmarks } from '@/hooks/run/useLiveBookmarks';
+import { useIsOnline } from '@/hooks/useDeviceState';
+import { usePreference, useUnits } from '@/hooks/useSettings';
+import type { RunSnapshot } from '@/store/activeRunStore';
+import { formatDistanceAhead } from '@/utils/formatDistance';
+import { BOOKMARK_STYLES } from '../bookmarks/bookmarkStyles';
+import { AppMap } from '../map/AppMap';
+import { MapButton } from '../map/MapButton';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ContourIllustration } from '../ui/ContourIllustration';
+import { Icon, type IconName } from '../ui/Icon';
+
+/** A route shows the part already run; a free run shows its trace. */
+function createLines({ route, progress, liveTrace, guidance, position }: RunSnapshot): ProgressLine[] {
+  if (!route) {
+    const traceLines = [...liveTrace.closedLines, liveTrace.openLine];
+    return traceLines.map((points, index) => ({ id: `trace:${index}`, kind: 'route', points }));
+  }
+  const routeLine: ProgressLine = {
+    id: 'route',
+    kind: 'route',
+    points: route.points,
+    progressM: progress?.progressM,
+  };
+  if (!position || !('pointer' in guidance)) return [routeLine];
+  return [routeLine, { id: 'guide', kind: 'guide', points: [position, guidance.pointer.target] }];
+}
+
+function MapChip({ icon, tone, label }: { icon: IconName; tone?: Tone; label: string }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1.5 rounded-chip border-2 border-edge bg-surface px-2.5 py-1">
+      <Icon name={icon} size={16} tone={tone} />
+      <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+function NextBookmarkChip({ bookmark, distanceM }: BookmarkAhead): ReactNode {
+  const label = `${BOOKMARK_LABELS[bookmark.type]} in ${formatDistanceAhead(distanceM, useUnits())}`;
+  return <MapChip {...BOOKMARK_STYLES[bookmark.type]} label={label} />;
+}
+
+export function LiveMap({ run }: { run: RunSnapshot }): ReactNode {
+  const { route, position, headingDeg, progress } = run;
+  const isOnline = useIsOnline();
+  const bookmarks = useLiveBookmarks(run);
+  const [orientation, setOrientation] = usePreference('mapOrientation');
+  const isHeadingUp = orientation === 'heading_up';
+
+  if (!route && !position) {
+    return (
+      <Card isPadded={false} className="flex-1 justify-center overflow-hidden">
+        <ContourIllustration icon="locate" tone="accent" />
+      </Card>
+    );
+  }
+  return (
+    <Card isPadded={false} className="flex-1">
+      <AppMap
+        label="Map of your run"
+        className="flex-1 rounded-b-[13px] rounded-t-2xl"
+        focus={{ mode: 'follow', isHeadingUp }}
+        lines={createLines(run)}
+        markers={route ? createEndpointMarkers(route.points) : undefined}
+        bookmarks={bookmarks}
+        position={position && { lat: position.lat, lon: position.lon, headingDeg }}
+        badge={progress?.nextBookmark && <NextBookmarkChip {...progress.nextBookmark} />}
+        controls={
+          <MapButton
+            icon={isHeadingUp ? { material: 'navigation' } : 'compass'}
+            label={isHeadingUp ? 'Show north up' : 'Show heading up'}
+            onPress={() => setOrientation(isHeadingUp ? 'north_up' : 'heading_up')}
+          />
+        }
+      />
+      {!isOnline && (
+        <View className="absolute left-2.5 top-2">
+          <MapChip icon="cloud-offline" label="Offline" />
+        </View>
+      )}
+    </Card>
+  );
+}
