@@ -5,6 +5,7 @@ import { simulatedLocation, startGpsSimulator } from './gpsSimulator';
 import { isRunNotificationActive, simulatedNotifications } from './notifications';
 import { permissionStore } from './permissions';
 import { RunControls } from './RunControls';
+import { followRun } from './runner';
 import { simulatedBattery, simulatedPedometer } from './sensors';
 
 export const runFeature: DevFeature<RunAdapters> = {
