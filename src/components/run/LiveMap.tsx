@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Tone } from '@/constants/theme';
 import { BOOKMARK_LABELS } from '@/domain/bookmarks/bookmarkDetails';
 import { createEndpointMarkers } from '@/domain/map/markers';
 import type { ProgressLine } from '@/domain/map/types';
@@ -13,10 +12,9 @@ import { formatDistanceAhead } from '@/utils/formatDistance';
 import { BOOKMARK_STYLES } from '../bookmarks/bookmarkStyles';
 import { AppMap } from '../map/AppMap';
 import { MapButton } from '../map/MapButton';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ContourIllustration } from '../ui/ContourIllustration';
-import { Icon, type IconName } from '../ui/Icon';
+import { MapChip } from './MapChip';
 
 /** A route shows the part already run; a free run shows its trace. */
 function createLines({ route, progress, liveTrace, guidance, position }: RunSnapshot): ProgressLine[] {
@@ -32,17 +30,6 @@ function createLines({ route, progress, liveTrace, guidance, position }: RunSnap
   };
   if (!position || !('pointer' in guidance)) return [routeLine];
   return [routeLine, { id: 'guide', kind: 'guide', points: [position, guidance.pointer.target] }];
-}
-
-function MapChip({ icon, tone, label }: { icon: IconName; tone?: Tone; label: string }): ReactNode {
-  return (
-    <View className="flex-row items-center gap-1.5 rounded-chip border-2 border-edge bg-surface px-2.5 py-1">
-      <Icon name={icon} size={16} tone={tone} />
-      <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {label}
-      </AppText>
-    </View>
-  );
 }
 
 function NextBookmarkChip({ bookmark, distanceM }: BookmarkAhead): ReactNode {
