@@ -1,5 +1,6 @@
 import type { CoachAdapters } from '@/ports/coach';
+import { createBackgroundRefresh } from './backgroundRefresh';
 
 export function createCoachAdapters(): CoachAdapters {
-  return {};
+  return { backgroundRefresh: createBackgroundRefresh() };
 }

@@ -13,6 +13,31 @@ CREATE TABLE `bookmarks` (
 --> statement-breakpoint
 CREATE INDEX `bookmarks_route_id` ON `bookmarks` (`route_id`);--> statement-breakpoint
 CREATE INDEX `bookmarks_run_id` ON `bookmarks` (`run_id`);--> statement-breakpoint
+CREATE TABLE `coach_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`day_key` text NOT NULL,
+	`is_active` integer NOT NULL,
+	`kind` text NOT NULL,
+	`basis_run_id` text,
+	`readiness_score` integer NOT NULL,
+	`inputs` text NOT NULL,
+	`plan` text NOT NULL,
+	`workout` text,
+	`duration_min` integer,
+	`distance_m` real,
+	`hr_zone` integer,
+	`headline` text NOT NULL,
+	`body` text NOT NULL,
+	`tips` text NOT NULL,
+	`achievement` text,
+	`created_at` integer NOT NULL,
+	`sent_to_watch` integer NOT NULL,
+	FOREIGN KEY (`basis_run_id`) REFERENCES `runs`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `coach_messages_active_day` ON `coach_messages` (`day_key`) WHERE is_active = 1;--> statement-breakpoint
+CREATE INDEX `coach_messages_day` ON `coach_messages` (`day_key`,`created_at`);--> statement-breakpoint
+CREATE INDEX `coach_messages_basis_run` ON `coach_messages` (`basis_run_id`);--> statement-breakpoint
 CREATE TABLE `health_samples` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,

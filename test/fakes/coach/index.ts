@@ -1,5 +1,6 @@
 import type { CoachAdapters } from '@/ports/coach';
+import { FakeBackgroundRefresh } from './backgroundRefresh';
 
 export function createCoachFakes() {
-  return {} satisfies CoachAdapters;
+  return { backgroundRefresh: new FakeBackgroundRefresh() } satisfies CoachAdapters;
 }
