@@ -1,11 +1,10 @@
 import { openCoachScenario } from '@test/coachScenario';
+import { createNewRoute } from '@test/factories/routes';
 import { createRun } from '@test/factories/runs';
 import { TEST_START_TIME } from '@test/fakes/core/clock';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Run } from '@/domain/recording/types';
 import { findPersonalBests, listCoachRuns } from './coachRuns';
-
-const routeRun = { routeId: 'park-loop', isRouteCompleted: true, distanceM: 5000, movingTimeS: 1500 };
 
 async function openWithRuns(runs: Partial<Run>[]) {
   const { services, insertSavedRuns } = await openCoachScenario();
@@ -36,7 +35,12 @@ it.each<[string, Partial<Run>]>([
   ['that was not completed', { isRouteCompleted: false }],
   ['from when the route was shorter', { distanceM: 4000 }],
 ])('does not take a faster run %s as the best of a route', async (_description, overrides) => {
-  const queries = await openWithRuns([routeRun, { ...routeRun, movingTimeS: 1200, ...overrides }]);
+  const { services, insertSavedRuns } = await openCoachScenario();
+  const route = await services.routes.createRoute(createNewRoute());
+  const routeRun = { routeId: route.id, isRouteCompleted: true, movingTimeS: 1500 };
+  await insertSavedRuns([routeRun, { ...routeRun, movingTimeS: 1200, ...overrides }]);
 
-  expect((await findPersonalBests(queries, createRun(routeRun))).routeBest?.movingTimeS).toBe(1500);
+  const { routeBest } = await findPersonalBests(services.database.queries, createRun(routeRun));
+
+  expect(routeBest?.movingTimeS).toBe(1500);
 });

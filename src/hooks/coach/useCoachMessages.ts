@@ -1,0 +1,36 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { CoachMessage, CoachMessageSummary } from '@/domain/coach/types';
+import type { DayKey } from '@/utils/dayKey';
+import { useAction, type Action } from '../useAction';
+import { useLocalQuery } from '../useLocalQuery';
+import { useServices } from '../useServices';
+
+/** `today` comes from `useTodayKey`. When it changes, the query is pending until that day's message exists. */
+export function useTodayMessage(today: DayKey): UseQueryResult<CoachMessage> {
+  const { coach } = useServices();
+  return useLocalQuery({
+    queryKey: ['coach', 'today', today],
+    queryFn: coach.getTodayMessage,
+    topics: ['coach'],
+    gcTime: 0,
+  });
+}
+
+export function useCoachHistory(): UseQueryResult<CoachMessageSummary[]> {
+  const { coach } = useServices();
+  return useLocalQuery({ queryKey: ['coach', 'history'], queryFn: coach.listMessages, topics: ['coach'] });
+}
+
+/** Its data is null for an unknown `id`. */
+export function useCoachMessage(id: string): UseQueryResult<CoachMessage | null> {
+  const { coach } = useServices();
+  return useLocalQuery({
+    queryKey: ['coach', 'message', id],
+    queryFn: () => coach.getMessage(id),
+    topics: ['coach'],
+  });
+}
+
+export function useMarkSentToWatch(): Action<string> {
+  return useAction(useServices().coach.markSentToWatch, "Couldn't note that the workout was handed over.");
+}
