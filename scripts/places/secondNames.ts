@@ -1,0 +1,30 @@
+import type { TownLabel } from './createPlaces';
+
+/** GeoNames lists these cities under only their English or their local name. Model-labelled. */
+export const SECOND_NAMES: TownLabel[] = [
+  ['München', 'Munich', 'DE'],
+  ['Cologne', 'Köln', 'DE'],
+  ['Nürnberg', 'Nuremberg', 'DE'],
+  ['Wien', 'Vienna', 'AT'],
+  ['Genève', 'Geneva', 'CH'],
+  ['Roma', 'Rome', 'IT'],
+  ['Milano', 'Milan', 'IT'],
+  ['Napoli', 'Naples', 'IT'],
+  ['Torino', 'Turin', 'IT'],
+  ['Firenze', 'Florence', 'IT'],
+  ['Venezia', 'Venice', 'IT'],
+  ['Genova', 'Genoa', 'IT'],
+  ['Lisboa', 'Lisbon', 'PT'],
+  ['Seville', 'Sevilla', 'ES'],
+  ['Bruxelles', 'Brussels', 'BE'],
+  ['Antwerpen', 'Antwerp', 'BE'],
+  ['Den Haag', 'The Hague', 'NL'],
+  ['København', 'Copenhagen', 'DK'],
+  ['Göteborg', 'Gothenburg', 'SE'],
+  ['Praha', 'Prague', 'CZ'],
+  ['Warszawa', 'Warsaw', 'PL'],
+  ['București', 'Bucharest', 'RO'],
+  ['Beograd', 'Belgrade', 'RS'],
+  ['Athína', 'Athens', 'GR'],
+  ['Ciudad de México', 'Mexico City', 'MX'],
+];

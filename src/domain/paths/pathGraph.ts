@@ -1,0 +1,184 @@
+import { calculateSum } from '@/utils/math';
+import { getMetersPerDegreeLon, METERS_PER_DEGREE, type Coordinate } from '../geo/coordinate';
+import { E7_PER_DEGREE, WAY_CLASS, type WayCell } from '../ways/types';
+
+export const METERS_PER_LAT_E7 = METERS_PER_DEGREE / E7_PER_DEGREE;
+export const NO_ARC = -1;
+
+/** The cost of one meter. None is below 1, so that a straight distance never overestimates a cost. */
+export const COST_FACTORS: Record<number, number> = {
+  [WAY_CLASS.path]: 1,
+  [WAY_CLASS.minorRoad]: 1.3,
+  [WAY_CLASS.service]: 1.4,
+  [WAY_CLASS.majorRoad]: 1.8,
+  [WAY_CLASS.steps]: 2,
+};
+
+export type WaySet = Omit<WayCell, 'wayNames'>;
+type PointArrays = Pick<WayCell, 'latitudesE7' | 'longitudesE7'>;
+
+/**
+ * A node is a junction or the end of a way, identified by the index of the first point at its position. An
+ * edge is the part of a way between two nodes. Edge `e` has the arcs `2e` (forwards) and `2e + 1` (backwards).
+ */
+export interface PathGraph extends PointArrays {
+  metersPerLonE7: number;
+  /** For each point, the cost from the start of its way. */
+  pointCosts: Float32Array;
+  /** For each node, the head of the linked list of arcs that leave it. */
+  firstArcs: Int32Array;
+  /** For each node, its parent in the union-find forest of connected components. */
+  componentParents: Int32Array;
+  arcCount: number;
+  nextArcs: Int32Array;
+  arcEndNodes: Int32Array;
+  arcEndPoints: Int32Array;
+  arcCosts: Float32Array;
+}
+
+export function getPointCoordinate(points: PointArrays, pointIndex: number): Coordinate {
+  return {
+    lat: points.latitudesE7[pointIndex] / E7_PER_DEGREE,
+    lon: points.longitudesE7[pointIndex] / E7_PER_DEGREE,
+  };
+}
+
+export function getOppositeArc(arc: number): number {
+  return arc ^ 1;
+}
+
+export function countPoints(waySets: readonly WaySet[]): number {
+  return calculateSum(waySets.map((ways) => ways.latitudesE7.length));
+}
+
+/** Returns the same node for all nodes that are connected. */
+export function findComponent({ componentParents }: PathGraph, node: number): number {
+  let root = node;
+  while (componentParents[root] !== root) {
+    componentParents[root] = componentParents[componentParents[root]];
+    root = componentParents[root];
+  }
+  return root;
+}
+
+function concatenatePoints(waySets: readonly WaySet[]): PointArrays {
+  const latitudesE7 = new Int32Array(countPoints(waySets));
+  const longitudesE7 = new Int32Array(latitudesE7.length);
+  let pointOffset = 0;
+  for (const ways of waySets) {
+    latitudesE7.set(ways.latitudesE7, pointOffset);
+    longitudesE7.set(ways.longitudesE7, pointOffset);
+    pointOffset += ways.latitudesE7.length;
+  }
+  return { latitudesE7, longitudesE7 };
+}
+
+interface Junctions {
+  /** For each point, the index of the first point with the same coordinates. */
+  pointNodes: Int32Array;
+  /** For each point, 1 when another point has the same coordinates. */
+  junctionFlags: Uint8Array;
+}
+
+/** Uses an open-addressing hash table, because a `Map` would need a string key for each point. */
+function findJunctions({ latitudesE7, longitudesE7 }: PointArrays): Junctions {
+  const pointCount = latitudesE7.length;
+  const pointNodes = new Int32Array(pointCount);
+  const junctionFlags = new Uint8Array(pointCount);
+  const slotCount = 3 * pointCount + 1;
+  const slots = new Int32Array(slotCount).fill(-1);
+
+  for (let point = 0; point < pointCount; point++) {
+    const lat = latitudesE7[point];
+    const lon = longitudesE7[point];
+    let slot = ((lat ^ (lon << 11) ^ (lon >> 3)) & 0x3fffffff) % slotCount;
+    let node = slots[slot];
+    while (node !== -1 && (latitudesE7[node] !== lat || longitudesE7[node] !== lon)) {
+      slot = (slot + 1) % slotCount;
+      node = slots[slot];
+    }
+    if (node === -1) {
+      slots[slot] = point;
+      pointNodes[point] = point;
+    } else {
+      pointNodes[point] = node;
+      junctionFlags[node] = 1;
+      junctionFlags[point] = 1;
+    }
+  }
+  return { pointNodes, junctionFlags };
+}
+
+function addEdge(graph: PathGraph, pointNodes: Int32Array, startPoint: number, endPoint: number): void {
+  const { firstArcs, nextArcs, arcEndNodes, arcEndPoints, arcCosts, pointCosts } = graph;
+  const startNode = pointNodes[startPoint];
+  const endNode = pointNodes[endPoint];
+  const forwardArc = graph.arcCount;
+  const backwardArc = forwardArc + 1;
+  const cost = pointCosts[endPoint] - pointCosts[startPoint];
+  graph.arcCount += 2;
+
+  arcEndNodes[forwardArc] = endNode;
+  arcEndPoints[forwardArc] = endPoint;
+  arcCosts[forwardArc] = cost;
+  nextArcs[forwardArc] = firstArcs[startNode];
+  firstArcs[startNode] = forwardArc;
+
+  arcEndNodes[backwardArc] = startNode;
+  arcEndPoints[backwardArc] = startPoint;
+  arcCosts[backwardArc] = cost;
+  nextArcs[backwardArc] = firstArcs[endNode];
+  firstArcs[endNode] = backwardArc;
+
+  graph.componentParents[findComponent(graph, endNode)] = findComponent(graph, startNode);
+}
+
+/** Adds the edges of `ways`, whose points start at `pointOffset` in the graph's arrays. */
+function addWays(graph: PathGraph, junctions: Junctions, ways: WaySet, pointOffset: number): void {
+  const { latitudesE7, longitudesE7, metersPerLonE7, pointCosts } = graph;
+  const { pointNodes, junctionFlags } = junctions;
+  const { wayStarts } = ways;
+
+  ways.wayClasses.forEach((wayClass, wayIndex) => {
+    const costFactor = COST_FACTORS[wayClass];
+    const lastPoint = pointOffset + wayStarts[wayIndex + 1] - 1;
+    let edgeStartPoint = pointOffset + wayStarts[wayIndex];
+    let cost = 0;
+    for (let point = edgeStartPoint + 1; point <= lastPoint; point++) {
+      const eastM = (longitudesE7[point] - longitudesE7[point - 1]) * metersPerLonE7;
+      const northM = (latitudesE7[point] - latitudesE7[point - 1]) * METERS_PER_LAT_E7;
+      cost += Math.sqrt(eastM * eastM + northM * northM) * costFactor;
+      pointCosts[point] = cost;
+      if (junctionFlags[point] === 1 || point === lastPoint) {
+        addEdge(graph, pointNodes, edgeStartPoint, point);
+        edgeStartPoint = point;
+      }
+    }
+  });
+}
+
+/** Lengths are measured in one tangent plane, so `waySets` must span no more than a region. */
+export function buildPathGraph(waySets: readonly WaySet[]): PathGraph {
+  const points = concatenatePoints(waySets);
+  const pointCount = points.latitudesE7.length;
+  const junctions = findJunctions(points);
+  const graph: PathGraph = {
+    ...points,
+    metersPerLonE7: getMetersPerDegreeLon(getPointCoordinate(points, pointCount >> 1).lat) / E7_PER_DEGREE,
+    pointCosts: new Float32Array(pointCount),
+    firstArcs: new Int32Array(pointCount).fill(NO_ARC),
+    componentParents: junctions.pointNodes.slice(),
+    arcCount: 0,
+    nextArcs: new Int32Array(2 * pointCount),
+    arcEndNodes: new Int32Array(2 * pointCount),
+    arcEndPoints: new Int32Array(2 * pointCount),
+    arcCosts: new Float32Array(2 * pointCount),
+  };
+
+  let pointOffset = 0;
+  for (const ways of waySets) {
+    addWays(graph, junctions, ways, pointOffset);
+    pointOffset += ways.latitudesE7.length;
+  }
+  return graph;
+}
