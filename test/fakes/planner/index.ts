@@ -1,5 +1,11 @@
+import { createGraphPathSnapper } from '@/adapters/planner/graphPathSnapper';
 import type { PlannerAdapters } from '@/ports/planner';
+import { FakePlaceSearch } from './placeSearch';
 
+/** The real snapper uses no device library, so tests run it too. */
 export function createPlannerFakes() {
-  return {} satisfies PlannerAdapters;
+  return {
+    placeSearch: new FakePlaceSearch(),
+    createPathSnapper: createGraphPathSnapper,
+  } satisfies PlannerAdapters;
 }

@@ -1,0 +1,53 @@
+import type { Queries } from '@/database/database';
+import { getRoutePoints, listRoutes } from '@/database/repositories/routes';
+import { listSavedRuns } from '@/database/repositories/runs';
+import { getTrace } from '@/database/repositories/traces';
+import { doBoundsIntersect, getBounds } from '@/domain/geo/bounds';
+import type { Coordinate } from '@/domain/geo/coordinate';
+import { createTrackLines, selectTracks, type TrackOutline } from '@/domain/paths/trackLines';
+import type { PathSource } from '@/ports/planner';
+
+interface StoredTrack extends TrackOutline {
+  /** Reads the full line, in parts between which the runner paused. */
+  loadParts: () => Promise<Coordinate[][]>;
+  /** Set once the track has been used. */
+  lines?: Coordinate[][];
+}
+
+export interface TrackSource extends Pick<PathSource, 'loadTracks'> {
+  clearCache(): void;
+}
+
+async function listStoredTracks(queries: Queries): Promise<StoredTrack[]> {
+  const gpxRoutes = (await listRoutes(queries)).filter(({ source }) => source === 'gpx');
+  const runs = await listSavedRuns(queries);
+  return [
+    ...gpxRoutes.map(({ id, previewLine }) => ({
+      previewLine,
+      loadParts: async () => [await getRoutePoints(queries, id)],
+    })),
+    ...runs.map(({ id, previewLine }) => ({ previewLine, loadParts: () => getTrace(queries, id) })),
+  ]
+    .filter(({ previewLine }) => previewLine.length > 1)
+    .map((track) => ({ ...track, bounds: getBounds(track.previewLine) }));
+}
+
+/** Supplies saved GPX routes and runs as paths. Planned routes are left out: they can cut across anything. */
+export function createTrackSource(queries: Queries): TrackSource {
+  let cache: { tracks?: StoredTrack[] } = {};
+
+  return {
+    async loadTracks(from, to, bounds) {
+      // A read that `clearCache` overtakes is stored in the discarded object.
+      const currentCache = cache;
+      currentCache.tracks ??= await listStoredTracks(queries);
+      const nearbyTracks = currentCache.tracks.filter((track) => doBoundsIntersect(track.bounds, bounds));
+      const tracks = selectTracks(nearbyTracks, from, to);
+      for (const track of tracks) track.lines ??= (await track.loadParts()).flatMap(createTrackLines);
+      return tracks.flatMap(({ lines = [] }) => lines);
+    },
+    clearCache() {
+      cache = {};
+    },
+  };
+}
