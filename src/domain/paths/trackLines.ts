@@ -43,17 +43,29 @@ export function createTrackLines(points: readonly Coordinate[]): Coordinate[][] 
   return lines;
 }
 
-/** Selects the outlines that pass nearest to `from`, to `to`, and to both. */
+function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
+  return (
+    first.south <= second.north &&
+    first.north >= second.south &&
+    first.west <= second.east &&
+    first.east >= second.west
+  );
+}
+
+/** Selects the outlines in `bounds` that pass nearest to `from`, to `to`, and to both. */
 export function selectTracks<Outline extends TrackOutline>(
   outlines: readonly Outline[],
   from: Coordinate,
   to: Coordinate,
+  bounds: Bounds,
 ): Outline[] {
-  const candidates = outlines.map((outline) => ({
-    outline,
-    fromOffsetM: findNearestPoint(outline.previewLine, from).offsetM,
-    toOffsetM: findNearestPoint(outline.previewLine, to).offsetM,
-  }));
+  const candidates = outlines
+    .filter((outline) => doBoundsIntersect(outline.bounds, bounds))
+    .map((outline) => ({
+      outline,
+      fromOffsetM: findNearestPoint(outline.previewLine, from).offsetM,
+      toOffsetM: findNearestPoint(outline.previewLine, to).offsetM,
+    }));
 
   function selectNearest(
     count: number,

@@ -5,8 +5,11 @@ import { recordEdit, resolveSegment, undoEdit, type PlanHistory } from '@/domain
 import type { PathSnapper } from '@/ports/planner';
 import { createPlanStore } from '@/store/planStore';
 import { withTimeout, yieldToEventLoop } from '@/utils/async';
+import { UserFacingError } from '@/utils/errors';
 
 export const SNAP_TIMEOUT_MS = 5000;
+/** Counts a waypoint that is visited twice as two. */
+const MAX_WAYPOINT_COUNT = 300;
 
 /** One visit to the planner. */
 export interface PlanSession {
@@ -36,6 +39,9 @@ export function createPlanSession(snapper: PathSnapper, initialPlan: Plan): Plan
   return {
     store,
     commitPlan(plan, { shouldSnap }) {
+      if (plan.waypoints.length > MAX_WAYPOINT_COUNT) {
+        throw new UserFacingError(`A route can pass up to ${MAX_WAYPOINT_COUNT} waypoints`);
+      }
       const previousSegments = new Set(store.getState().plan.segments);
       store.setState((history) => recordEdit(history, plan));
       for (const segment of plan.segments) {

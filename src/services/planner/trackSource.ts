@@ -2,7 +2,7 @@ import type { Queries } from '@/database/database';
 import { getRoutePoints, listRoutes } from '@/database/repositories/routes';
 import { listSavedRuns } from '@/database/repositories/runs';
 import { getTrace } from '@/database/repositories/traces';
-import { doBoundsIntersect, getBounds } from '@/domain/geo/bounds';
+import { getBounds } from '@/domain/geo/bounds';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import { createTrackLines, selectTracks, type TrackOutline } from '@/domain/paths/trackLines';
 import type { PathSource } from '@/ports/planner';
@@ -41,8 +41,7 @@ export function createTrackSource(queries: Queries): TrackSource {
       // A read that `clearCache` overtakes is stored in the discarded object.
       const currentCache = cache;
       currentCache.tracks ??= await listStoredTracks(queries);
-      const nearbyTracks = currentCache.tracks.filter((track) => doBoundsIntersect(track.bounds, bounds));
-      const tracks = selectTracks(nearbyTracks, from, to);
+      const tracks = selectTracks(currentCache.tracks, from, to, bounds);
       for (const track of tracks) track.lines ??= (await track.loadParts()).flatMap(createTrackLines);
       return tracks.flatMap(({ lines = [] }) => lines);
     },
