@@ -4,6 +4,8 @@ import { getProminence } from '@/domain/places/rankPlaces';
 import { listSearchTerms } from '@/domain/places/searchTerms';
 import type { Place } from '@/domain/places/types';
 
+export const PLACE_INDEX_PATH = 'assets/places-v1.db';
+
 /** Returns the SQLite file that holds `places`. */
 export async function buildPlaceIndex(places: readonly Place[]): Promise<Uint8Array> {
   const database = new (await initSqlJs()).Database();

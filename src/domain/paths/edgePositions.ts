@@ -29,24 +29,25 @@ function projectOntoEdge(graph: PathGraph, forwardArc: number, target: Coordinat
   const nearest = findNearestPoint(edgePoints, target);
   const costs = graph.pointCosts.subarray(graph.arcEndPoints[forwardArc + 1]);
   const segmentCost = costs[nearest.pointIndex + 1] - costs[nearest.pointIndex];
-  const cost = costs[nearest.pointIndex] - costs[0] + segmentCost * nearest.fraction;
+  const cost = costs[nearest.pointIndex] - costs[0] + Math.round(segmentCost * nearest.fraction);
   return { ...nearest, forwardArc, edgePoints, cost };
 }
 
 /** Returns the position nearest to `target` in each connected component within snapping distance. */
 function findPositionsByComponent(graph: PathGraph, target: Coordinate): Map<number, EdgePosition> {
-  const { latitudesE7, longitudesE7, metersPerLonE7, arcCount, arcEndNodes, arcCosts } = graph;
+  const { latitudesE7, longitudesE7, lonScale, arcCount, arcEndNodes, arcCosts } = graph;
   const latE7 = Math.round(target.lat * E7_PER_DEGREE);
   const lonE7 = Math.round(target.lon * E7_PER_DEGREE);
+  const maxOffset = Math.ceil(MAX_SNAP_OFFSET_M / METERS_PER_LAT_E7);
   const positions = new Map<number, EdgePosition>();
 
   for (let arc = 0; arc < arcCount; arc += 2) {
     // No point of an edge is further from its end than its cost, which rules out nearly every edge.
-    const reachM = arcCosts[arc] + MAX_SNAP_OFFSET_M;
+    const reach = arcCosts[arc] + maxOffset;
     const node = arcEndNodes[arc];
-    const northM = (latitudesE7[node] - latE7) * METERS_PER_LAT_E7;
-    if (northM > reachM || northM < -reachM) continue;
-    if (Math.abs(longitudesE7[node] - lonE7) * metersPerLonE7 > reachM) continue;
+    const deltaY = latitudesE7[node] - latE7;
+    if (deltaY > reach || deltaY < -reach) continue;
+    if (Math.abs(longitudesE7[node] - lonE7) * lonScale > reach) continue;
 
     const position = projectOntoEdge(graph, arc, target);
     const component = findComponent(graph, node);

@@ -3,7 +3,10 @@ import type { Coordinate } from '../geo/coordinate';
 import { E7_PER_DEGREE } from '../ways/types';
 import { findConnectedPositions, getArcPoints, type EdgePosition } from './edgePositions';
 import { joinLines } from './joinLines';
-import { getOppositeArc, METERS_PER_LAT_E7, NO_ARC, type PathGraph } from './pathGraph';
+import { getOppositeArc, NO_ARC, type PathGraph } from './pathGraph';
+
+/** Above the cost of any path: 12,000 km. */
+const UNREACHED_COST = 2 ** 30 - 1;
 
 /** The part of an edge between a position on it and one of its two nodes. */
 interface EdgePart {
@@ -15,7 +18,7 @@ interface EdgePart {
 
 interface SearchTree {
   /** For each node, the lowest known cost from the start. */
-  costs: Float64Array;
+  costs: Int32Array;
   /** For each node, the arc on which that cost arrives. */
   incomingArcs: Int32Array;
 }
@@ -41,29 +44,29 @@ function searchGraph(
   goalParts: EdgePart[],
   goal: Coordinate,
 ): SearchTree {
-  const { latitudesE7, longitudesE7, metersPerLonE7, firstArcs, nextArcs, arcEndNodes, arcCosts } = graph;
-  const costs = new Float64Array(firstArcs.length).fill(Infinity);
+  const { latitudesE7, longitudesE7, lonScale, firstArcs, nextArcs, arcEndNodes, arcCosts } = graph;
+  const costs = new Int32Array(firstArcs.length).fill(UNREACHED_COST);
   const incomingArcs = new Int32Array(firstArcs.length);
   const closedFlags = new Uint8Array(firstArcs.length);
   const openNodes = new FlatQueue<number>();
   const goalLatE7 = Math.round(goal.lat * E7_PER_DEGREE);
   const goalLonE7 = Math.round(goal.lon * E7_PER_DEGREE);
   const [{ node: firstGoalNode }, { node: secondGoalNode }] = goalParts;
-  let goalCost = Infinity;
+  let goalCost = UNREACHED_COST;
 
   function openNode(node: number, cost: number, arc: number): void {
     costs[node] = cost;
     incomingArcs[node] = arc;
-    const eastM = (longitudesE7[node] - goalLonE7) * metersPerLonE7;
-    const northM = (latitudesE7[node] - goalLatE7) * METERS_PER_LAT_E7;
-    openNodes.push(node, cost + Math.sqrt(eastM * eastM + northM * northM));
+    const deltaX = (longitudesE7[node] - goalLonE7) * lonScale;
+    const deltaY = latitudesE7[node] - goalLatE7;
+    openNodes.push(node, cost + Math.floor(Math.sqrt(deltaX * deltaX + deltaY * deltaY)));
     if (node === firstGoalNode || node === secondGoalNode) {
       goalCost = Math.min(...goalParts.map((part) => costs[part.node] + part.cost));
     }
   }
 
   for (const { node, cost } of startParts) if (cost < costs[node]) openNode(node, cost, NO_ARC);
-  while ((openNodes.peekValue() ?? Infinity) < goalCost) {
+  while ((openNodes.peekValue() ?? UNREACHED_COST) < goalCost) {
     const node = openNodes.pop() as number;
     if (closedFlags[node] === 1) continue;
     closedFlags[node] = 1;
@@ -96,7 +99,7 @@ function traceLine(
 }
 
 function getLineWithinEdge(start: EdgePosition, goal: EdgePosition): Coordinate[] {
-  if (start.cost > goal.cost) return getLineWithinEdge(goal, start).reverse();
+  if (start.pointIndex > goal.pointIndex) return getLineWithinEdge(goal, start).reverse();
   const innerPoints = start.edgePoints.slice(start.pointIndex + 1, goal.pointIndex + 1);
   return [start.coordinate, ...innerPoints, goal.coordinate];
 }

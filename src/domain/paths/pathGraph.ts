@@ -1,11 +1,12 @@
 import { calculateSum } from '@/utils/math';
-import { getMetersPerDegreeLon, METERS_PER_DEGREE, type Coordinate } from '../geo/coordinate';
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, type Coordinate } from '../geo/coordinate';
 import { E7_PER_DEGREE, WAY_CLASS, type WayCell } from '../ways/types';
 
+/** The graph's unit of length, about 1 cm. Whole numbers keep an interpreter's arithmetic fast. */
 export const METERS_PER_LAT_E7 = METERS_PER_DEGREE / E7_PER_DEGREE;
 export const NO_ARC = -1;
 
-/** The cost of one meter. None is below 1, so that a straight distance never overestimates a cost. */
+/** Cost per unit of length. None is below 1, so that a straight distance never overestimates a cost. */
 export const COST_FACTORS: Record<number, number> = {
   [WAY_CLASS.path]: 1,
   [WAY_CLASS.minorRoad]: 1.3,
@@ -22,9 +23,10 @@ type PointArrays = Pick<WayCell, 'latitudesE7' | 'longitudesE7'>;
  * edge is the part of a way between two nodes. Edge `e` has the arcs `2e` (forwards) and `2e + 1` (backwards).
  */
 export interface PathGraph extends PointArrays {
-  metersPerLonE7: number;
+  /** Length of a degree of longitude relative to one of latitude. */
+  lonScale: number;
   /** For each point, the cost from the start of its way. */
-  pointCosts: Float32Array;
+  pointCosts: Int32Array;
   /** For each node, the head of the linked list of arcs that leave it. */
   firstArcs: Int32Array;
   /** For each node, its parent in the union-find forest of connected components. */
@@ -33,7 +35,7 @@ export interface PathGraph extends PointArrays {
   nextArcs: Int32Array;
   arcEndNodes: Int32Array;
   arcEndPoints: Int32Array;
-  arcCosts: Float32Array;
+  arcCosts: Int32Array;
 }
 
 export function getPointCoordinate(points: PointArrays, pointIndex: number): Coordinate {
@@ -135,7 +137,7 @@ function addEdge(graph: PathGraph, pointNodes: Int32Array, startPoint: number, e
 
 /** Adds the edges of `ways`, whose points start at `pointOffset` in the graph's arrays. */
 function addWays(graph: PathGraph, junctions: Junctions, ways: WaySet, pointOffset: number): void {
-  const { latitudesE7, longitudesE7, metersPerLonE7, pointCosts } = graph;
+  const { latitudesE7, longitudesE7, lonScale, pointCosts } = graph;
   const { pointNodes, junctionFlags } = junctions;
   const { wayStarts } = ways;
 
@@ -145,9 +147,9 @@ function addWays(graph: PathGraph, junctions: Junctions, ways: WaySet, pointOffs
     let edgeStartPoint = pointOffset + wayStarts[wayIndex];
     let cost = 0;
     for (let point = edgeStartPoint + 1; point <= lastPoint; point++) {
-      const eastM = (longitudesE7[point] - longitudesE7[point - 1]) * metersPerLonE7;
-      const northM = (latitudesE7[point] - latitudesE7[point - 1]) * METERS_PER_LAT_E7;
-      cost += Math.sqrt(eastM * eastM + northM * northM) * costFactor;
+      const deltaX = (longitudesE7[point] - longitudesE7[point - 1]) * lonScale;
+      const deltaY = latitudesE7[point] - latitudesE7[point - 1];
+      cost += Math.sqrt(deltaX * deltaX + deltaY * deltaY) * costFactor;
       pointCosts[point] = cost;
       if (junctionFlags[point] === 1 || point === lastPoint) {
         addEdge(graph, pointNodes, edgeStartPoint, point);
@@ -164,15 +166,15 @@ export function buildPathGraph(waySets: readonly WaySet[]): PathGraph {
   const junctions = findJunctions(points);
   const graph: PathGraph = {
     ...points,
-    metersPerLonE7: getMetersPerDegreeLon(getPointCoordinate(points, pointCount >> 1).lat) / E7_PER_DEGREE,
-    pointCosts: new Float32Array(pointCount),
+    lonScale: Math.cos(getPointCoordinate(points, pointCount >> 1).lat * RADIANS_PER_DEGREE),
+    pointCosts: new Int32Array(pointCount),
     firstArcs: new Int32Array(pointCount).fill(NO_ARC),
     componentParents: junctions.pointNodes.slice(),
     arcCount: 0,
     nextArcs: new Int32Array(2 * pointCount),
     arcEndNodes: new Int32Array(2 * pointCount),
     arcEndPoints: new Int32Array(2 * pointCount),
-    arcCosts: new Float32Array(2 * pointCount),
+    arcCosts: new Int32Array(2 * pointCount),
   };
 
   let pointOffset = 0;
