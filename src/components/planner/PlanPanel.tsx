@@ -39,7 +39,13 @@ export function PlanPanel({ editor, onOpenTools, onSave }: PlanPanelProps): Reac
             <AppText variant="overline" tone="secondary" numberOfLines={1}>
               {formatCount(editor.waypoints.length, 'waypoint')}
             </AppText>
-            <AppText variant="numberLarge" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              testID="plan-distance"
+              variant="numberLarge"
+              aria-live="polite"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {formatDistance(distanceM, units)}
             </AppText>
           </View>

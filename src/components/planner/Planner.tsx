@@ -2,8 +2,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AppMapHandle } from '@/components/map/AppMap';
+import { MapButton } from '@/components/map/MapButton';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import type { MapFocus } from '@/domain/map/types';
 import type { Place, PlaceKind } from '@/domain/places/types';
@@ -26,6 +26,8 @@ import { WaypointPanel } from './WaypointPanel';
 
 /** The top bar with the gap above it. */
 const TOP_BAR_HEIGHT = 56;
+/** Aligns the map's buttons with the panel. */
+const MAP_SIDE_PADDING = 8;
 const PLACE_ZOOMS: Record<PlaceKind, number> = { town: 13, trail: 13, path: 15 };
 
 /** Plans a new route, or edits `route`. */
@@ -33,7 +35,7 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
   const mapRef = useRef<AppMapHandle>(null);
   const editor = usePlanEditor(route);
   const camera = usePlannerCamera({
-    startsAtPosition: route === null,
+    routeStart: route?.points[0],
     centerOn: (position) => mapRef.current?.centerOn(position, PLANNING_ZOOM),
   });
   const [focus] = useState<MapFocus>(
@@ -51,7 +53,7 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
   const [panelSize, measurePanel] = useLayoutSize();
 
   function getCrosshairPosition(): Coordinate {
-    const { lat, lon } = mapRef.current?.getCenter() ?? camera.location;
+    const { lat, lon } = mapRef.current?.getCenter() ?? camera.center;
     return { lat, lon };
   }
 
@@ -62,18 +64,18 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
 
   function showPlace(place: Place): void {
     closeOverlay();
-    camera.cancelLocating();
+
     mapRef.current?.centerOn(place, PLACE_ZOOMS[place.kind]);
   }
 
   const mapControls = (
     <>
-      <IconButton
+      <MapButton
         icon={{ material: 'add-location-alt' }}
         label="Add waypoint at map centre"
         onPress={() => editor.commitPlan(addWaypoint(editor.plan, getCrosshairPosition()))}
       />
-      <IconButton icon="locate" label="Show my position" onPress={camera.locateRunner} />
+      <MapButton icon="navigate" label="Show my position" onPress={camera.locateRunner} />
     </>
   );
 
@@ -84,13 +86,19 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
         editor={editor}
         focus={focus}
         position={camera.position}
-        padding={{ top: top + TOP_BAR_HEIGHT, bottom: bottom + panelSize.height, left: 0, right: 0 }}
+        padding={{
+          top: top + TOP_BAR_HEIGHT,
+          bottom: bottom + panelSize.height,
+          left: MAP_SIDE_PADDING,
+          right: MAP_SIDE_PADDING,
+        }}
         controls={mapControls}
-        onCameraChange={camera.saveLocation}
+        onCameraChange={camera.handleCameraChange}
+        onPress={camera.cancelLocating}
       />
       <View className="absolute inset-x-4 gap-2 pt-2" style={[styles.touchThrough, { top }]}>
         <PlannerTopBar onSearch={() => setOverlay('search')} />
-        {editor.isSnapEnabled && <OfflineMapsHint center={camera.location} />}
+        {editor.isSnapEnabled && <OfflineMapsHint center={camera.center} />}
       </View>
       <Card className="absolute inset-x-4 gap-3" style={{ bottom }} onLayout={measurePanel}>
         {editor.selectedWaypoint ? (
@@ -110,7 +118,7 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
       </Card>
 
       {overlay === 'search' && canSearch && (
-        <PlaceSearchOverlay center={camera.location} onSelect={showPlace} onClose={closeOverlay} />
+        <PlaceSearchOverlay center={camera.center} onSelect={showPlace} onClose={closeOverlay} />
       )}
       {overlay === 'tools' && (
         <RouteToolsSheet editor={editor} onShowWaypoint={showWaypoint} onClose={closeOverlay} />

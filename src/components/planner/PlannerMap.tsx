@@ -19,10 +19,11 @@ interface PlannerMapProps {
   position: Coordinate | null;
   padding: MapPadding;
   controls: ReactNode;
+  onPress: () => void;
   onCameraChange: (location: MapLocation) => void;
 }
 
-export function PlannerMap({ editor, position, ...mapProps }: PlannerMapProps): ReactNode {
+export function PlannerMap({ editor, position, onPress, ...mapProps }: PlannerMapProps): ReactNode {
   const { plan, waypoints, selectedWaypoint, commitPlan } = editor;
   const playHaptic = usePlayHaptic();
   const lines = useMemo(() => createPlanMapLines(plan), [plan]);
@@ -32,6 +33,7 @@ export function PlannerMap({ editor, position, ...mapProps }: PlannerMapProps): 
   );
 
   function handlePress(coordinate: Coordinate, metersPerPixel: number): void {
+    onPress();
     playHaptic('selection');
     const linePosition = findSegmentPosition(plan, coordinate, LINE_HIT_RADIUS_PX * metersPerPixel);
     commitPlan(linePosition ? insertWaypoint(plan, linePosition) : addWaypoint(plan, coordinate));
@@ -59,6 +61,7 @@ export function PlannerMap({ editor, position, ...mapProps }: PlannerMapProps): 
         {...mapProps}
       />
       <View
+        testID="planner-crosshair"
         className="absolute items-center justify-center"
         style={{ ...mapProps.padding, pointerEvents: 'none' }}
       >

@@ -1,7 +1,13 @@
 import type { Coordinate } from '../geo/coordinate';
 import { E7_PER_DEGREE } from '../ways/types';
 import { findNearestPoint, type NearestPoint } from './nearestPoint';
-import { findComponent, getPointCoordinate, METERS_PER_LAT_E7, type PathGraph } from './pathGraph';
+import {
+  findComponent,
+  getPointCoordinate,
+  METERS_PER_LAT_E7,
+  type PathGraph,
+  type ValueRange,
+} from './pathGraph';
 
 /** A waypoint further than this from every path is not snapped. */
 const MAX_SNAP_OFFSET_M = 150;
@@ -33,24 +39,38 @@ function projectOntoEdge(graph: PathGraph, forwardArc: number, target: Coordinat
   return { ...nearest, forwardArc, edgePoints, cost };
 }
 
-/** Returns the position nearest to `target` in each connected component within snapping distance. */
-function findPositionsByComponent(graph: PathGraph, target: Coordinate): Map<number, EdgePosition> {
-  const { latitudesE7, longitudesE7, lonScale, arcCount, arcEndNodes, arcCosts } = graph;
+function getDistanceToRange(value: number, { min, max }: ValueRange): number {
+  return Math.max(0, min - value, value - max);
+}
+
+/** Returns the forward arc of every edge that could be within snapping distance of `target`. */
+function listNearbyArcs(graph: PathGraph, target: Coordinate): number[] {
+  const { latitudesE7, longitudesE7, lonScale, arcEndNodes, arcCosts } = graph;
   const latE7 = Math.round(target.lat * E7_PER_DEGREE);
   const lonE7 = Math.round(target.lon * E7_PER_DEGREE);
   const maxOffset = Math.ceil(MAX_SNAP_OFFSET_M / METERS_PER_LAT_E7);
+  const arcs: number[] = [];
+
+  for (const { startArc, endArc, latRangeE7, lonRangeE7 } of graph.sections) {
+    if (getDistanceToRange(latE7, latRangeE7) > maxOffset) continue;
+    if (getDistanceToRange(lonE7, lonRangeE7) * lonScale > maxOffset) continue;
+    for (let arc = startArc; arc < endArc; arc += 2) {
+      // No point of an edge is further from its end than its cost.
+      const reach = arcCosts[arc] + maxOffset;
+      const node = arcEndNodes[arc];
+      if (Math.abs(latitudesE7[node] - latE7) > reach) continue;
+      if (Math.abs(longitudesE7[node] - lonE7) * lonScale <= reach) arcs.push(arc);
+    }
+  }
+  return arcs;
+}
+
+/** Returns the position nearest to `target` in each connected component within snapping distance. */
+function findPositionsByComponent(graph: PathGraph, target: Coordinate): Map<number, EdgePosition> {
   const positions = new Map<number, EdgePosition>();
-
-  for (let arc = 0; arc < arcCount; arc += 2) {
-    // No point of an edge is further from its end than its cost, which rules out nearly every edge.
-    const reach = arcCosts[arc] + maxOffset;
-    const node = arcEndNodes[arc];
-    const deltaY = latitudesE7[node] - latE7;
-    if (deltaY > reach || deltaY < -reach) continue;
-    if (Math.abs(longitudesE7[node] - lonE7) * lonScale > reach) continue;
-
+  for (const arc of listNearbyArcs(graph, target)) {
     const position = projectOntoEdge(graph, arc, target);
-    const component = findComponent(graph, node);
+    const component = findComponent(graph, graph.arcEndNodes[arc]);
     if (position.offsetM < (positions.get(component)?.offsetM ?? MAX_SNAP_OFFSET_M)) {
       positions.set(component, position);
     }

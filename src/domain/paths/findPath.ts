@@ -57,12 +57,14 @@ function searchGraph(
   function openNode(node: number, cost: number, arc: number): void {
     costs[node] = cost;
     incomingArcs[node] = arc;
-    const deltaX = (longitudesE7[node] - goalLonE7) * lonScale;
-    const deltaY = latitudesE7[node] - goalLatE7;
-    openNodes.push(node, cost + Math.floor(Math.sqrt(deltaX * deltaX + deltaY * deltaY)));
     if (node === firstGoalNode || node === secondGoalNode) {
       goalCost = Math.min(...goalParts.map((part) => costs[part.node] + part.cost));
     }
+    const isDeadEnd = arc !== NO_ARC && nextArcs[firstArcs[node]] === NO_ARC;
+    if (isDeadEnd) return;
+    const deltaX = (longitudesE7[node] - goalLonE7) * lonScale;
+    const deltaY = latitudesE7[node] - goalLatE7;
+    openNodes.push(node, cost + Math.floor(Math.sqrt(deltaX * deltaX + deltaY * deltaY)));
   }
 
   for (const { node, cost } of startParts) if (cost < costs[node]) openNode(node, cost, NO_ARC);

@@ -25,23 +25,31 @@ function getNearestFraction(startX: number, startY: number, deltaX: number, delt
 }
 
 /** `points` must have at least two entries. */
-export function findNearestPoint(points: readonly Coordinate[], target: Coordinate): NearestPoint {
-  const metersPerDegreeLon = getMetersPerDegreeLon(target.lat);
-  let nearest = { pointIndex: 0, fraction: 0, squaredOffset: Infinity };
+export function findNearestPoint(points: readonly Coordinate[], { lat, lon }: Coordinate): NearestPoint {
+  const metersPerDegreeLon = getMetersPerDegreeLon(lat);
+  let nearest = { pointIndex: 0, fraction: 0, offsetM: Infinity };
+  // A segment that lies wholly outside this band of latitudes cannot be nearer.
+  let minLat = -Infinity;
+  let maxLat = Infinity;
+
   for (let pointIndex = 0; pointIndex < points.length - 1; pointIndex++) {
     const start = points[pointIndex];
     const end = points[pointIndex + 1];
-    const startX = wrapDegrees(start.lon - target.lon) * metersPerDegreeLon;
-    const startY = (start.lat - target.lat) * METERS_PER_DEGREE;
+    if ((start.lat < minLat && end.lat < minLat) || (start.lat > maxLat && end.lat > maxLat)) continue;
+
+    const startX = wrapDegrees(start.lon - lon) * metersPerDegreeLon;
+    const startY = (start.lat - lat) * METERS_PER_DEGREE;
     const deltaX = wrapDegrees(end.lon - start.lon) * metersPerDegreeLon;
     const deltaY = (end.lat - start.lat) * METERS_PER_DEGREE;
     const fraction = getNearestFraction(startX, startY, deltaX, deltaY);
-    const x = startX + deltaX * fraction;
-    const y = startY + deltaY * fraction;
-    const squaredOffset = x * x + y * y;
-    if (squaredOffset < nearest.squaredOffset) nearest = { pointIndex, fraction, squaredOffset };
+    const offsetM = Math.hypot(startX + deltaX * fraction, startY + deltaY * fraction);
+    if (offsetM < nearest.offsetM) {
+      nearest = { pointIndex, fraction, offsetM };
+      minLat = lat - offsetM / METERS_PER_DEGREE;
+      maxLat = lat + offsetM / METERS_PER_DEGREE;
+    }
   }
-  const { pointIndex, fraction, squaredOffset } = nearest;
+  const { pointIndex, fraction, offsetM } = nearest;
   const coordinate = interpolateCoordinate(points[pointIndex], points[pointIndex + 1], fraction);
-  return { coordinate, pointIndex, fraction, offsetM: Math.sqrt(squaredOffset) };
+  return { coordinate, pointIndex, fraction, offsetM };
 }

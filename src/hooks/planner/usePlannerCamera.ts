@@ -13,27 +13,27 @@ export const PLANNING_ZOOM = 14;
 const DEFAULT_LOCATION: MapLocation = { lat: 51.4769, lon: 0, zoom: PLANNING_ZOOM };
 
 interface PlannerCameraOptions {
-  /** Whether the first fix moves the camera. */
-  startsAtPosition: boolean;
+  /** The start of the route being edited. Without one, the first fix moves the camera. */
+  routeStart: Coordinate | undefined;
   centerOn: (position: Coordinate) => void;
 }
 
 export interface PlannerCamera {
   initialLocation: MapLocation;
-  location: MapLocation;
+  center: Coordinate;
   position: Coordinate | null;
-  saveLocation: (location: MapLocation) => void;
+  handleCameraChange: (location: MapLocation) => void;
   /** Centers on the runner's position, after asking for access if necessary. */
   locateRunner: () => Promise<void>;
   /** Keeps a late first fix from moving the map once the runner has started to work. */
   cancelLocating: () => void;
 }
 
-export function usePlannerCamera({ startsAtPosition, centerOn }: PlannerCameraOptions): PlannerCamera {
+export function usePlannerCamera({ routeStart, centerOn }: PlannerCameraOptions): PlannerCamera {
   const [savedLocation, saveLocation] = usePreference('plannerCamera');
-  const location = savedLocation ?? DEFAULT_LOCATION;
-  const [initialLocation] = useState(location);
-  const isLocating = useRef(startsAtPosition);
+  const [initialLocation] = useState(savedLocation ?? DEFAULT_LOCATION);
+  const [center, setCenter] = useState(routeStart ?? initialLocation);
+  const isLocating = useRef(!routeStart);
   const position = useCurrentPosition();
   const { access, fixAccess } = useLocationAccess();
 
@@ -58,5 +58,11 @@ export function usePlannerCamera({ startsAtPosition, centerOn }: PlannerCameraOp
     isLocating.current = false;
   }
 
-  return { initialLocation, location, position, saveLocation, locateRunner, cancelLocating };
+  function handleCameraChange(location: MapLocation): void {
+    cancelLocating();
+    setCenter(location);
+    saveLocation(location);
+  }
+
+  return { initialLocation, center, position, handleCameraChange, locateRunner, cancelLocating };
 }
