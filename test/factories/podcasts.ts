@@ -1,5 +1,5 @@
-import { insertEpisodes, type NewEpisode } from '@/database/repositories/episodeRepository';
-import { getFeed, insertFeed } from '@/database/repositories/feedRepository';
+import { insertEpisodes, type NewEpisode } from '@/database/repositories/episodes';
+import { getFeed, insertFeeds } from '@/database/repositories/feeds';
 import type { Episode, PodcastFeed } from '@/domain/podcasts/types';
 import type { Services } from '@/services';
 import { getMediaPath } from '@/services/podcasts/storagePaths';
@@ -44,12 +44,13 @@ export async function storeFeed({ adapters, database }: Services, overrides: Par
     description: '',
     artworkUrl: null,
     artworkPath: null,
+    cachedArtworkUrl: null,
     etag: null,
     lastModified: null,
     refreshedAt: adapters.clock.now(),
     ...overrides,
   };
-  await insertFeed(database.queries, feed);
+  await insertFeeds(database.queries, [feed]);
   return feed;
 }
 

@@ -11,6 +11,7 @@ export const podcastFeeds = sqliteTable('podcast_feeds', {
   description: text().notNull(),
   artworkUrl: text(),
   artworkPath: text(),
+  cachedArtworkUrl: text(),
   etag: text(),
   lastModified: text(),
   refreshedAt: integer(),

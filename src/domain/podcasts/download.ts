@@ -17,3 +17,18 @@ export interface Download extends TransferProgress {
   resumeData: string | null;
   isMobileDataAllowed: boolean;
 }
+
+export const NO_TRANSFER = { receivedBytes: 0, totalBytes: null, resumeData: null };
+
+/** `needs_consent`: the phone is on mobile data and the runner wants to be asked. */
+export type NetworkAccess = 'allowed' | 'needs_consent' | 'offline';
+
+export type DownloadStatus =
+  Download['state'] | 'downloading' | 'waiting_for_connection' | 'waiting_for_wifi';
+
+/** Returns `queued` for a download that may run now. Only the queue knows which ones are `downloading`. */
+export function getIdleStatus(download: Download, networkAccess: NetworkAccess): DownloadStatus {
+  if (download.state !== 'queued') return download.state;
+  if (networkAccess === 'offline') return 'waiting_for_connection';
+  return networkAccess === 'needs_consent' && !download.isMobileDataAllowed ? 'waiting_for_wifi' : 'queued';
+}

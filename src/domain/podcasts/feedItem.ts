@@ -19,7 +19,7 @@ const MAX_CHAPTER_COUNT = 500;
 /** Hosts that do not know the size write 0, 1 or another small number. */
 const MIN_PLAUSIBLE_SIZE_BYTES = 16 * 1024;
 
-function normalizeLine(text: string): string {
+export function normalizeLine(text: string): string {
   return truncateText(text.replace(/\s{2,}|[\n\t]/g, ' ').trim(), MAX_LINE_LENGTH);
 }
 

@@ -22,6 +22,8 @@ export interface PodcastFeed extends FeedDetails, CacheValidators {
   url: string;
   /** The cached artwork in `FileStorage`. */
   artworkPath: string | null;
+  /** The `artworkUrl` that `artworkPath` was downloaded from. */
+  cachedArtworkUrl: string | null;
   /** Null until every episode of the feed has been stored once. */
   refreshedAt: number | null;
 }

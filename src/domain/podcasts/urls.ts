@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const INVALID_URL_MESSAGE = 'Enter a web address, such as example.com/feed.xml';
+
 const MAX_URL_LENGTH = 4096;
 
 /** An http or https URL that needs no escaping. Testing for it avoids the slow `URL` polyfill. */
@@ -56,4 +58,4 @@ export function getFeedUrlKey(url: string): string {
 export const feedUrlSchema = z
   .string()
   .transform(normalizeFeedUrl)
-  .pipe(z.string({ error: 'Enter a web address, such as example.com/feed.xml' }));
+  .pipe(z.string({ error: INVALID_URL_MESSAGE }));

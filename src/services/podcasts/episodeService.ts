@@ -1,9 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
-import * as episodeRepository from '@/database/repositories/episodeRepository';
-import type { Episode, EpisodeSummary, PlaybackProgress } from '@/domain/podcasts/types';
+import * as episodeRepository from '@/database/repositories/episodes';
+import { convertHtmlToText } from '@/domain/podcasts/htmlText';
+import type { Episode, EpisodeSearch, EpisodeSummary, PlaybackProgress } from '@/domain/podcasts/types';
 import { createSavedProgressStore, type SavedProgressState } from '@/store/savedProgressStore';
 import type { CoreServices } from '../core';
-import { PODCASTS_DIRECTORY } from './storagePaths';
+
+export const EPISODE_PAGE_SIZE = 100;
 
 export interface EpisodeService {
   savedProgressStore: StoreApi<SavedProgressState>;
@@ -12,12 +14,16 @@ export interface EpisodeService {
   getEpisodes(episodeIds: readonly string[]): Promise<Episode[]>;
   /** Returns downloads and local audio files, played or not, newest first. */
   listDownloadedEpisodes(): Promise<EpisodeSummary[]>;
+  /** Returns the local audio files, the latest addition first. */
+  listAudioFileEpisodes(): Promise<EpisodeSummary[]>;
+  /** Returns up to `EPISODE_PAGE_SIZE` episodes, newest first. */
+  searchEpisodes(search: EpisodeSearch, pageIndex?: number): Promise<EpisodeSummary[]>;
+  /** Returns plain text. */
+  getShowNotes(episodeId: string): Promise<string>;
   /** Returns null without a file. An episode whose file has disappeared is marked as not downloaded. */
   resolveLocalUri(episodeId: string): Promise<string | null>;
   /** Leaves omitted fields, and the duration when `durationS` is null, unchanged. */
   saveProgress(episodeId: string, progress: Partial<PlaybackProgress>): Promise<void>;
-  /** Counts audio, artwork and partial downloads. */
-  getStorageUsedBytes(): Promise<number>;
 }
 
 export function createEpisodeService({ adapters, database, dataChanges }: CoreServices): EpisodeService {
@@ -25,8 +31,8 @@ export function createEpisodeService({ adapters, database, dataChanges }: CoreSe
   const { queries } = database;
   const savedProgressStore = createSavedProgressStore();
 
-  async function getEpisode(episodeId: string): Promise<Episode | null> {
-    return (await episodeRepository.getEpisodes(queries, [episodeId])).at(0) ?? null;
+  function getEpisode(episodeId: string): Promise<Episode | null> {
+    return episodeRepository.getEpisode(queries, episodeId);
   }
 
   return {
@@ -34,7 +40,14 @@ export function createEpisodeService({ adapters, database, dataChanges }: CoreSe
     getEpisode,
     getEpisodes: (episodeIds) => episodeRepository.getEpisodes(queries, episodeIds),
     listDownloadedEpisodes: () => episodeRepository.listDownloadedEpisodes(queries),
-    getStorageUsedBytes: () => fileStorage.getDirectorySize(PODCASTS_DIRECTORY),
+    listAudioFileEpisodes: () => episodeRepository.listAudioFileEpisodes(queries),
+    searchEpisodes: (search, pageIndex = 0) =>
+      episodeRepository.searchEpisodes(queries, search, {
+        offset: pageIndex * EPISODE_PAGE_SIZE,
+        limit: EPISODE_PAGE_SIZE,
+      }),
+    getShowNotes: (episodeId) =>
+      episodeRepository.getDescriptionHtml(queries, episodeId).then(convertHtmlToText),
 
     async resolveLocalUri(episodeId) {
       const localPath = (await getEpisode(episodeId))?.localPath;

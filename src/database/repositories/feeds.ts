@@ -1,10 +1,11 @@
 import { and, eq, getTableColumns, isNotNull, max, sql } from 'drizzle-orm';
 import type { FeedSummary, PodcastFeed } from '@/domain/podcasts/types';
 import type { Queries } from '../database';
+import { insertRows } from '../insertRows';
 import { episodes, podcastFeeds } from '../schema/podcasts';
 
-/** Returns every feed, the one with the newest episode first. */
-export async function listFeedSummaries(queries: Queries): Promise<FeedSummary[]> {
+/** Returns every feed, the one with the newest episode first, or only the one with `feedId`. */
+export async function listFeedSummaries(queries: Queries, feedId?: string): Promise<FeedSummary[]> {
   const isInFeed = eq(episodes.feedId, podcastFeeds.id);
   const latestDate = queries
     .select({ value: max(episodes.publishedAt) })
@@ -17,7 +18,8 @@ export async function listFeedSummaries(queries: Queries): Promise<FeedSummary[]
       downloadedCount: queries.$count(episodes, and(isInFeed, isNotNull(episodes.localPath))),
       lastPublishedAt: sql<number | null>`${latestDate}`,
     })
-    .from(podcastFeeds);
+    .from(podcastFeeds)
+    .where(feedId === undefined ? undefined : eq(podcastFeeds.id, feedId));
   return feeds.sort((first, second) => (second.lastPublishedAt ?? 0) - (first.lastPublishedAt ?? 0));
 }
 
@@ -30,8 +32,8 @@ export async function getFeed(queries: Queries, feedId: string): Promise<Podcast
   return rows.at(0) ?? null;
 }
 
-export async function insertFeed(queries: Queries, feed: PodcastFeed): Promise<void> {
-  await queries.insert(podcastFeeds).values(feed);
+export function insertFeeds(queries: Queries, feeds: (typeof podcastFeeds.$inferInsert)[]): Promise<void> {
+  return insertRows(queries, podcastFeeds, feeds);
 }
 
 export async function updateFeed(

@@ -1,11 +1,18 @@
-import { and, desc, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import type { EpisodeIdentity } from '@/domain/podcasts/episodeIdentity';
 import type { Episode, EpisodeFilter, EpisodeSearch, EpisodeSummary } from '@/domain/podcasts/types';
 import { normalizeForSearch } from '@/utils/text';
 import type { Queries } from '../database';
 import { insertRows } from '../insertRows';
-import { episodes, podcastFeeds } from '../schema/podcasts';
+import { playQueueEntries } from '../schema/playQueue';
+import { downloads, episodes, podcastFeeds } from '../schema/podcasts';
 
 export type NewEpisode = Omit<typeof episodes.$inferInsert, 'searchTitle'>;
+
+export interface StoredIdentity extends EpisodeIdentity {
+  id: string;
+  sequenceNumber: number;
+}
 
 const SUMMARY_COLUMNS = {
   id: episodes.id,
@@ -28,6 +35,8 @@ const FILTER_CONDITIONS: Record<EpisodeFilter, SQL | undefined> = {
   downloaded: isNotNull(episodes.localPath),
 };
 
+const NEWEST_FIRST = [desc(episodes.publishedAt), desc(episodes.sequenceNumber)];
+
 /** SQLite reads a negative limit as no limit. */
 const ALL_ROWS = { offset: 0, limit: -1 };
 
@@ -41,7 +50,7 @@ function listEpisodes(
     .from(episodes)
     .leftJoin(podcastFeeds, eq(episodes.feedId, podcastFeeds.id))
     .where(condition)
-    .orderBy(desc(episodes.publishedAt), desc(episodes.sequenceNumber))
+    .orderBy(...NEWEST_FIRST)
     .limit(page.limit)
     .offset(page.offset);
 }
@@ -80,6 +89,25 @@ export async function getEpisodes(queries: Queries, episodeIds: readonly string[
   return episodeIds.flatMap((episodeId) => episodesById.get(episodeId) ?? []);
 }
 
+export async function getEpisode(queries: Queries, episodeId: string): Promise<Episode | null> {
+  return (await getEpisodes(queries, [episodeId])).at(0) ?? null;
+}
+
+export function listEpisodeIdentities(queries: Queries, feedId: string): Promise<StoredIdentity[]> {
+  const { id, guid, title, audioUri, publishedAt, durationS, sequenceNumber } = episodes;
+  return queries
+    .select({ id, guid, title, audioUri, publishedAt, durationS, sequenceNumber })
+    .from(episodes)
+    .where(eq(episodes.feedId, feedId))
+    .orderBy(...NEWEST_FIRST);
+}
+
+export async function isAudioUriInFeed(queries: Queries, feedId: string, audioUri: string): Promise<boolean> {
+  return (
+    (await queries.$count(episodes, and(eq(episodes.feedId, feedId), eq(episodes.audioUri, audioUri)))) > 0
+  );
+}
+
 export async function getDescriptionHtml(queries: Queries, episodeId: string): Promise<string> {
   const rows = await queries
     .select({ descriptionHtml: episodes.descriptionHtml })
@@ -106,4 +134,19 @@ export async function updateEpisode(
 
 export async function deleteEpisode(queries: Queries, episodeId: string): Promise<void> {
   await queries.delete(episodes).where(eq(episodes.id, episodeId));
+}
+
+/** Spares the episodes that are downloaded, started, in the download queue or in Up next. */
+export async function deleteUnusedEpisodes(queries: Queries, episodeIds: readonly string[]): Promise<void> {
+  await queries
+    .delete(episodes)
+    .where(
+      and(
+        inArray(episodes.id, episodeIds),
+        isNull(episodes.localPath),
+        eq(episodes.positionS, 0),
+        notInArray(episodes.id, queries.select({ id: downloads.episodeId }).from(downloads)),
+        notInArray(episodes.id, queries.select({ id: playQueueEntries.episodeId }).from(playQueueEntries)),
+      ),
+    );
 }
