@@ -129,6 +129,7 @@ CREATE TABLE `podcast_feeds` (
 	`description` text NOT NULL,
 	`artwork_url` text,
 	`artwork_path` text,
+	`cached_artwork_url` text,
 	`etag` text,
 	`last_modified` text,
 	`refreshed_at` integer

@@ -73,7 +73,7 @@ export function createAudioFileService(core: CoreServices, downloads: DownloadQu
         else await episodeRepository.updateEpisode(queries, id, { localPath: null });
       }
     } finally {
-      core.dataChanges.notify('episodes', 'queue');
+      core.dataChanges.notify('episodes');
     }
   }
 

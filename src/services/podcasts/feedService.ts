@@ -94,7 +94,7 @@ export function createFeedService(
       await deleteFeed(queries, feedId);
       await adapters.fileStorage
         .deleteDirectory(getFeedDirectory(feedId))
-        .finally(() => dataChanges.notify('feeds', 'episodes', 'queue'));
+        .finally(() => dataChanges.notify('feeds', 'episodes'));
     },
   };
 }
