@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import type { Waypoint } from '@/domain/bookmarks/bookmarkDetails';
 import { writeRouteGpx } from '@/domain/gpx/writeGpx';
 import { createPoints, type Offset } from '@test/factories/geo';
@@ -23,4 +24,14 @@ export async function importRoute(app: AppDriver, options?: RouteFileOptions) {
   await pickRouteFile(app, options);
   await app.pressButton('Save route');
   await app.getButton('Start run').waitFor();
+}
+
+/** Drags horizontally between two fractions of the width of `target`, and keeps the button pressed. */
+export async function dragAcross(target: Locator, startFraction: number, endFraction: number) {
+  await target.hover();
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const { mouse } = target.page();
+  await mouse.move(x + width * startFraction, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width * endFraction, y + height / 2, { steps: 10 });
 }
