@@ -1,5 +1,5 @@
 import type { Course } from '@/domain/navigation/course';
-import { getProgressM } from '@/domain/navigation/navigationState';
+import { getProgressM } from '@/domain/navigation/routeProgress';
 import type { Fix, Trace } from '@/domain/recording/types';
 import { advanceRun, advanceTime } from '@/domain/run/advanceRun';
 import { describeEvent } from '@/domain/run/describeEvent';

@@ -7,11 +7,11 @@ import { JOIN_DISTANCE_M, LEAVE_DISTANCE_M, type Motion } from './motion';
 import { isRouteCompleted, type NavigationState } from './navigationState';
 import { findProjections, type RouteLine } from './routeLine';
 import {
+  createInitialMatch,
   isLoop,
   isNearFinish,
-  isReachable,
+  isSectionChange,
   MAX_SILENT_JUMP_M,
-  startSearching,
   type RouteMatch,
   type SearchingMatch,
 } from './routeMatch';
@@ -36,11 +36,7 @@ function resumeFollowing(state: NavigationState, search: SearchingMatch, match: 
   // A runner who is back before a turn needs its cues again.
   const cues = jumpM < -JOIN_DISTANCE_M || search.alert !== null ? INITIAL_CUES : state.cues;
   const nextState = { ...state, cues, skippedM: state.skippedM + jumpM };
-  const isSectionChange =
-    search.alert === 'wrong_turn'
-      ? Math.abs(jumpM) > MAX_SILENT_JUMP_M
-      : !isReachable(search, match.progressM);
-  if (isSectionChange && search.cause !== 'start') {
+  if (isSectionChange(search, match.progressM)) {
     return { state: nextState, event: { type: 'section_change', jumpM } };
   }
   return { state: nextState, event: search.alert === null ? undefined : { type: 'on_route' } };
@@ -88,7 +84,7 @@ function updateCues(state: NavigationState, course: Course, motion: Motion): Sta
   const { match, deviation, hasArrived } = state;
   if (match.status === 'searching' || deviation.status === 'off_route') return { state };
   if (course.line.lengthM - match.progressM <= ARRIVAL_DISTANCE_M) {
-    const restart = { match: startSearching(0, 'start'), cues: INITIAL_CUES };
+    const restart = { match: createInitialMatch(), cues: INITIAL_CUES };
     return {
       state: { ...state, ...restart, isFinished: true, hasArrived: true },
       event: hasArrived ? undefined : { type: 'arrive' },

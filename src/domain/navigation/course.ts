@@ -2,12 +2,13 @@ import type { Bookmark } from '../bookmarks/types';
 import { getCumulativeDistances } from '../geo/line';
 import { createElevationProfile, type ElevationSample } from '../routes/elevation';
 import type { Route, Turn } from '../routes/types';
-import { findClimbAhead, findClimbs, getRemainingClimbM, type Climb } from './climbs';
+import { convertToLineDistance } from './cleanLine';
+import { findClimbs, type Climb } from './climbs';
 import { findIndexAhead } from './findIndexAhead';
 import { findMinimum } from './findMinimum';
 import { LEAVE_DISTANCE_M } from './motion';
 import { createRouteLine, findProjections, type Projection, type RouteLine } from './routeLine';
-import type { BookmarkAhead, RouteProgress, TurnAhead } from './types';
+import type { BookmarkAhead, TurnAhead } from './types';
 
 /** A turn up to this far after the previous one is announced with it. */
 const MAX_CHAIN_GAP_M = 40;
@@ -17,7 +18,8 @@ const MIN_PASS_GAP_M = 100;
 /** A route with everything precomputed that navigation looks up. It does not change during a run. */
 export interface Course {
   line: RouteLine;
-  /** The last one is the finish. */
+  routeLengthM: number;
+  /** Their distances are measured along `line`. The last one is the finish. */
   turns: Turn[];
   /** One entry for each time that the line passes a bookmark, with its distance from the start. */
   bookmarkPasses: BookmarkAhead[];
@@ -50,7 +52,14 @@ export function createCourse(
   const bookmarkPasses = bookmarks
     .flatMap((bookmark) => locateBookmark(line, bookmark))
     .sort((first, second) => first.distanceM - second.distanceM);
-  return { line, turns, bookmarkPasses, profile, climbs: findClimbs(profile) };
+  return {
+    line,
+    routeLengthM: distancesM[points.length - 1],
+    turns: turns.map((turn) => ({ ...turn, distanceM: convertToLineDistance(line, turn.distanceM) })),
+    bookmarkPasses,
+    profile,
+    climbs: findClimbs(profile),
+  };
 }
 
 export function findTurnAhead({ turns }: Course, progressM: number): TurnAhead {
@@ -69,14 +78,4 @@ export function findTurnAhead({ turns }: Course, progressM: number): TurnAhead {
 export function findBookmarkAhead({ bookmarkPasses }: Course, progressM: number): BookmarkAhead | null {
   const pass = bookmarkPasses.at(findIndexAhead(bookmarkPasses, progressM));
   return pass ? { bookmark: pass.bookmark, distanceM: pass.distanceM - progressM } : null;
-}
-
-export function getRouteProgress(course: Course, progressM: number): RouteProgress {
-  return {
-    progressM,
-    remainingM: course.line.lengthM - progressM,
-    remainingClimbM: getRemainingClimbM(course.profile, progressM),
-    nextClimb: findClimbAhead(course.profile, course.climbs, progressM),
-    nextBookmark: findBookmarkAhead(course, progressM),
-  };
 }

@@ -1,52 +1,37 @@
-import { getDistanceM } from '../geo/coordinate';
 import { findSegmentIndex } from '../geo/line';
 import { findMinimum } from './findMinimum';
 import { getAlignment, getMismatchM, LEAVE_DISTANCE_M, type Motion } from './motion';
 import { projectOntoSegment, type Projection, type RouteLine } from './routeLine';
-import {
-  createCandidate,
-  MAX_WINDING_FACTOR,
-  startSearching,
-  type FollowingMatch,
-  type RouteMatch,
-} from './routeMatch';
+import { MAX_WINDING_FACTOR, startSearching, type FollowingMatch, type RouteMatch } from './routeMatch';
 import { searchRoute } from './routeSearch';
 
 /** After a longer step, as across a tunnel or a pause, the whole line is searched. */
 const MAX_STEP_M = 150;
-const WINDOW_MARGIN_M = 30;
-const MAX_WINDOW_EXTENSION_M = 500;
+const WINDOW_AHEAD_M = 50;
+const WINDOW_BEHIND_M = 30;
 /** Each meter between a projection and the expected progress counts as this fraction of a meter of offset. */
 const JUMP_COST_FACTOR = 0.25;
 /** Below the cost of the opposite direction, so that the direction of travel decides at a turnaround. */
 const MAX_JUMP_COST_M = 20;
-const MAX_BACKTRACK_M = 25;
+const MAX_BACKTRACK_M = 20;
 
-/**
- * Projects the runner onto the segments around `progressM`. The window extends while the line stays
- * beside the runner, as it does where the route's author stood still with the recorder running.
- */
+/** Projects the runner onto the segments that one step from `progressM` can reach. */
 function projectOntoWindow(line: RouteLine, progressM: number, { position, stepM }: Motion): Projection[] {
-  const endM = progressM + MAX_WINDING_FACTOR * stepM + WINDOW_MARGIN_M;
-  const isInWindow = (index: number): boolean =>
-    line.distancesM[index] <= endM ||
-    (line.distancesM[index] <= endM + MAX_WINDOW_EXTENSION_M &&
-      getDistanceM(position, line.points[index]) <= LEAVE_DISTANCE_M);
-
+  const endM = progressM + MAX_WINDING_FACTOR * stepM + WINDOW_AHEAD_M;
   const projections: Projection[] = [];
-  const firstIndex = findSegmentIndex(line.distancesM, progressM - stepM - WINDOW_MARGIN_M);
-  for (let index = firstIndex; index < line.bearingsDeg.length && isInWindow(index); index++) {
+  const firstIndex = findSegmentIndex(line.distancesM, progressM - stepM - WINDOW_BEHIND_M);
+  for (let index = firstIndex; index < line.bearingsDeg.length && line.distancesM[index] <= endM; index++) {
     projections.push(projectOntoSegment(line, index, position));
   }
   return projections;
 }
 
 function followRoute(line: RouteLine, match: FollowingMatch, motion: Motion): RouteMatch {
-  if (motion.stepM > MAX_STEP_M) return startSearching(match.progressM, 'off_line');
+  if (motion.stepM > MAX_STEP_M) return startSearching(match, 'off_line');
   const projections = projectOntoWindow(line, match.progressM, motion).filter(
     ({ offsetM }) => offsetM <= LEAVE_DISTANCE_M,
   );
-  if (projections.length === 0) return startSearching(match.progressM, 'fork');
+  if (projections.length === 0) return startSearching(match, 'fork');
 
   const expectedM = match.progressM + motion.stepM;
   const { progressM, offsetM, bearingDeg } = findMinimum(
@@ -56,9 +41,13 @@ function followRoute(line: RouteLine, match: FollowingMatch, motion: Motion): Ro
       Math.min(JUMP_COST_FACTOR * Math.abs(projection.progressM - expectedM), MAX_JUMP_COST_M),
   );
   if (match.furthestM - progressM >= MAX_BACKTRACK_M && getAlignment(motion, bearingDeg) < 0) {
-    return { ...startSearching(progressM, 'backtrack'), candidate: createCandidate(progressM) };
+    return {
+      ...startSearching(match, 'backtrack'),
+      progressM,
+      candidate: { progressM, direction: -1, evidenceM: 0 },
+    };
   }
-  return { status: 'following', progressM, furthestM: Math.max(match.furthestM, progressM), offsetM };
+  return { ...match, progressM, furthestM: Math.max(match.furthestM, progressM), offsetM };
 }
 
 /** Follows the expected section at a constant cost, and searches the whole line only away from it. */

@@ -2,7 +2,7 @@ import type { Course } from './course';
 import { INITIAL_CUES, type CueState } from './cues';
 import { INITIAL_DEVIATION, type Deviation } from './deviation';
 import type { Motion } from './motion';
-import { isNearFinish, MAX_SILENT_JUMP_M, startSearching, type RouteMatch } from './routeMatch';
+import { createInitialMatch, isNearFinish, MAX_SILENT_JUMP_M, type RouteMatch } from './routeMatch';
 
 /** A route counts as completed when at most this fraction of it was skipped. */
 const MAX_SKIPPED_FRACTION = 0.1;
@@ -23,7 +23,7 @@ export interface NavigationState {
 
 export const INITIAL_NAVIGATION: NavigationState = {
   motion: null,
-  match: startSearching(0, 'start'),
+  match: createInitialMatch(),
   deviation: INITIAL_DEVIATION,
   cues: INITIAL_CUES,
   offRouteCount: 0,
@@ -44,13 +44,9 @@ export function reverseNavigation(state: NavigationState, reversedCourse: Course
     motion,
     deviation,
     offRouteCount,
-    match: startSearching(progressM, 'start'),
+    match: createInitialMatch(progressM),
     skippedM: progressM,
   };
-}
-
-export function getProgressM({ isFinished, match }: NavigationState, { line }: Course): number {
-  return isFinished ? line.lengthM : match.progressM;
 }
 
 export function isRouteCompleted({ hasArrived, skippedM }: NavigationState, { line }: Course): boolean {

@@ -8,18 +8,14 @@ import {
   type Coordinate,
 } from '../geo/coordinate';
 import { getCoordinateAtDistance } from '../geo/line';
+import { cleanLine, type CleanLine } from './cleanLine';
 import { findMinimum } from './findMinimum';
 
-/** Denser points add only jitter, and would make the cost of a fix depend on the recording interval. */
-const MIN_SEGMENT_LENGTH_M = 5;
 /** The index ranks segments by bounding box, so the nearest one is chosen among this many. */
 const NEIGHBOR_COUNT = 16;
 
-/** A route's line, thinned and indexed for matching. */
-export interface RouteLine {
-  points: Coordinate[];
-  /** Measured along the original line, so that they agree with the distances of its turns. */
-  distancesM: number[];
+/** A route's line, indexed for matching. Progress is measured along it. */
+export interface RouteLine extends CleanLine {
   /** One per segment. */
   bearingsDeg: number[];
   lengthM: number;
@@ -57,20 +53,12 @@ export function createRouteLine(
   routePoints: readonly Coordinate[],
   routeDistancesM: Float64Array,
 ): RouteLine {
-  const points = [routePoints[0]];
-  const distancesM = [0];
-  const lastIndex = routePoints.length - 1;
-  for (let index = 1; index <= lastIndex; index++) {
-    const segmentLengthM = routeDistancesM[index] - distancesM[distancesM.length - 1];
-    if (segmentLengthM < MIN_SEGMENT_LENGTH_M && index < lastIndex) continue;
-    points.push(routePoints[index]);
-    distancesM.push(routeDistancesM[index]);
-  }
+  const line = cleanLine(routePoints, routeDistancesM);
+  const { points, distancesM } = line;
   return {
-    points,
-    distancesM,
+    ...line,
     bearingsDeg: points.slice(1).map((end, index) => getBearingDeg(points[index], end)),
-    lengthM: routeDistancesM[lastIndex],
+    lengthM: distancesM[points.length - 1],
     segmentIndex: indexSegments(points),
   };
 }

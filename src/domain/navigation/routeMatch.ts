@@ -10,25 +10,31 @@ const MAX_LOOP_GAP_M = 100;
 const MAX_END_ZONE_M = 300;
 const END_ZONE_FRACTION = 0.2;
 
-/** The runner moves along the expected section. */
-export interface FollowingMatch {
-  status: 'following';
+interface Progress {
   progressM: number;
+  /** The last change of section. A runner who took it by mistake is soon back near `fromM`. */
+  lastJump: { fromM: number; toM: number } | null;
+}
+
+/** The runner moves along the expected section. */
+export interface FollowingMatch extends Progress {
+  status: 'following';
   furthestM: number;
   offsetM: number;
 }
 
-/** A section that the runner is on, with the range of progress seen on it. */
+/** The section that the runner is on during a search. */
 export interface Candidate {
   progressM: number;
-  lowestM: number;
-  highestM: number;
+  /** 1 with the route, -1 against it, 0 while standing. */
+  direction: number;
+  /** The distance covered along the section in `direction`. */
+  evidenceM: number;
 }
 
 /** The runner is not on the expected section. `progressM` stays where they left it. */
-export interface SearchingMatch {
+export interface SearchingMatch extends Progress {
   status: 'searching';
-  progressM: number;
   /** `fork` means that the runner left the expected section but not the line. */
   cause: 'start' | 'off_line' | 'backtrack' | 'fork';
   traveledM: number;
@@ -38,21 +44,34 @@ export interface SearchingMatch {
 
 export type RouteMatch = FollowingMatch | SearchingMatch;
 
-export function startSearching(progressM: number, cause: SearchingMatch['cause']): SearchingMatch {
-  return { status: 'searching', progressM, cause, traveledM: 0, candidate: null, alert: null };
+export function startSearching(
+  { progressM, lastJump }: Progress,
+  cause: SearchingMatch['cause'],
+): SearchingMatch {
+  return { status: 'searching', progressM, lastJump, cause, traveledM: 0, candidate: null, alert: null };
 }
 
-export function startFollowing({ progressM, offsetM }: Projection): FollowingMatch {
-  return { status: 'following', progressM, furthestM: progressM, offsetM };
-}
-
-export function createCandidate(progressM: number): Candidate {
-  return { progressM, lowestM: progressM, highestM: progressM };
+/** The match before the runner has joined the route. It prefers a section near `progressM`. */
+export function createInitialMatch(progressM = 0): SearchingMatch {
+  return startSearching({ progressM, lastJump: null }, 'start');
 }
 
 /** Whether the distance traveled during the search explains a change to `progressM`. */
 export function isReachable(match: SearchingMatch, progressM: number): boolean {
   return Math.abs(progressM - match.progressM) <= MAX_SILENT_JUMP_M + MAX_WINDING_FACTOR * match.traveledM;
+}
+
+export function isSectionChange(match: SearchingMatch, progressM: number): boolean {
+  if (match.cause === 'start') return false;
+  // The way along a wrong turn explains no progress along the expected section.
+  return !isReachable(match.alert === 'wrong_turn' ? { ...match, traveledM: 0 } : match, progressM);
+}
+
+export function startFollowing(match: SearchingMatch, { progressM, offsetM }: Projection): FollowingMatch {
+  const lastJump = isSectionChange(match, progressM)
+    ? { fromM: match.progressM, toM: progressM }
+    : match.lastJump;
+  return { status: 'following', progressM, lastJump, furthestM: progressM, offsetM };
 }
 
 export function isLoop({ points }: RouteLine): boolean {

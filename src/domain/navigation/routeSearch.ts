@@ -1,9 +1,9 @@
+import { clamp } from '@/utils/math';
 import { getBearingDeg } from '../geo/coordinate';
 import { findMinimum } from './findMinimum';
 import { getAlignment, getMismatchM, JOIN_DISTANCE_M, LEAVE_DISTANCE_M, type Motion } from './motion';
 import { findProjections, getLinePoint, type Projection, type RouteLine } from './routeLine';
 import {
-  createCandidate,
   isPrematureFinish,
   isReachable,
   MAX_SILENT_JUMP_M,
@@ -20,33 +20,48 @@ const SEARCH_RADIUS_M = 60;
 const MISMATCH_TOLERANCE_M = 15;
 /** A runner rejoins ahead more often than behind, so a meter behind counts as this many ahead. */
 const BACKWARD_JUMP_WEIGHT = 3;
+/** For this far after a change of section, the previous section is still a likely one. */
+const JUMP_MEMORY_M = 500;
 /** Travel along a section that establishes a direction. */
 const CONFIRMATION_M = 15;
+/** A runner who turns back often does so only briefly, as to find a path. */
+const TURNBACK_CONFIRMATION_M = 30;
+/** For this far, a runner may keep beside the expected section without being matched to another one. */
+const MAX_PARALLEL_M = 200;
 /** Up to this size, a skipped part is not worth turning back for. */
 const MAX_SHORTCUT_M = 300;
 /** A runner who continues this far after "Wrong turn" has chosen the other section. */
 const WRONG_TURN_ACCEPTANCE_M = 100;
 
+function weighJumpM(fromM: number, toM: number): number {
+  return Math.max(toM - fromM, BACKWARD_JUMP_WEIGHT * (fromM - toM));
+}
+
 /** Selects the pass of the line that is nearest in progress, then its projection of lowest cost. */
 function selectProjection(
-  match: SearchingMatch,
+  { progressM: currentM, lastJump }: SearchingMatch,
   projections: Projection[],
   getCostM: (projection: Projection) => number,
 ): Projection {
+  const previousM = lastJump && currentM - lastJump.toM <= JUMP_MEMORY_M ? lastJump.fromM : currentM;
   const { progressM: passM } = findMinimum(projections, ({ progressM }) =>
-    Math.max(progressM - match.progressM, BACKWARD_JUMP_WEIGHT * (match.progressM - progressM)),
+    Math.min(weighJumpM(currentM, progressM), weighJumpM(previousM, progressM)),
   );
   const pass = projections.filter(({ progressM }) => Math.abs(progressM - passM) <= SEARCH_RADIUS_M);
   return findMinimum(pass, getCostM);
 }
 
 /** Ignores the direction of travel: on the way back to the line, it says nothing about the leg. */
-function findRejoin(match: SearchingMatch, projections: Projection[]): Projection | null {
+function findExpectedSection(match: SearchingMatch, projections: Projection[]): Projection | null {
   if (projections.length === 0) return null;
   const projection = selectProjection(match, projections, ({ offsetM }) => offsetM);
-  return projection.offsetM <= LEAVE_DISTANCE_M && isReachable(match, projection.progressM)
-    ? projection
-    : null;
+  return isReachable(match, projection.progressM) ? projection : null;
+}
+
+/** True on the far side of a wide street, where the other leg of an out-and-back can be nearer. */
+function isRunningParallel(match: SearchingMatch, section: Projection, motion: Motion): boolean {
+  const hasJustLeft = match.cause !== 'start' && match.alert === null && match.traveledM <= MAX_PARALLEL_M;
+  return hasJustLeft && section.progressM > match.progressM && getAlignment(motion, section.bearingDeg) > 0;
 }
 
 function findCurrentSection(
@@ -62,14 +77,20 @@ function findCurrentSection(
   return selectProjection(match, fittingProjections, getCostM);
 }
 
-function moveCandidate(candidate: Candidate | null, progressM: number, { stepM }: Motion): Candidate {
-  const maxChangeM = JOIN_DISTANCE_M + MAX_WINDING_FACTOR * stepM;
-  if (!candidate || Math.abs(progressM - candidate.progressM) > maxChangeM) return createCandidate(progressM);
-  return {
-    progressM,
-    lowestM: Math.min(candidate.lowestM, progressM),
-    highestM: Math.max(candidate.highestM, progressM),
-  };
+function moveCandidate(
+  previous: Candidate | null,
+  { progressM, bearingDeg }: Projection,
+  motion: Motion,
+): Candidate {
+  const { stepM } = motion;
+  const direction = Math.sign(getAlignment(motion, bearingDeg));
+  const candidate = { progressM, direction, evidenceM: 0 };
+  if (previous?.direction !== direction) return candidate;
+  const changeM = direction * (progressM - previous.progressM);
+  const isSameSection = Math.abs(changeM) <= JOIN_DISTANCE_M + MAX_WINDING_FACTOR * stepM;
+  return isSameSection
+    ? { ...candidate, evidenceM: previous.evidenceM + clamp(changeM, -stepM, stepM) }
+    : candidate;
 }
 
 function isReturningToFork(line: RouteLine, match: SearchingMatch, motion: Motion): boolean {
@@ -84,22 +105,20 @@ function evaluateSection(
   section: Projection,
   motion: Motion,
 ): RouteMatch {
-  const candidate = moveCandidate(match.candidate, section.progressM, motion);
-  const alignment = getAlignment(motion, section.bearingDeg);
-  const forwardM = alignment > 0 ? candidate.progressM - candidate.lowestM : 0;
-  const backwardM = alignment < 0 ? candidate.highestM - candidate.progressM : 0;
-  if (Math.max(forwardM, backwardM) < CONFIRMATION_M) return { ...match, candidate };
+  const candidate = moveCandidate(match.candidate, section, motion);
+  const { direction, evidenceM } = candidate;
+  const isTurnback = match.cause === 'backtrack' && match.alert === null;
+  if (evidenceM < (isTurnback ? TURNBACK_CONFIRMATION_M : CONFIRMATION_M)) return { ...match, candidate };
 
   const forkJumpM = match.cause === 'fork' ? Math.abs(section.progressM - match.progressM) : 0;
-  const restartedMatch = { ...match, candidate: createCandidate(section.progressM) };
   if (forkJumpM > MAX_SILENT_JUMP_M && isReturningToFork(line, match, motion)) {
-    return { ...restartedMatch, alert: 'wrong_turn' };
+    return { ...match, candidate: { ...candidate, evidenceM: 0 }, alert: 'wrong_turn' };
   }
-  if (backwardM > 0) return { ...restartedMatch, alert: 'wrong_way' };
-  if (forkJumpM > MAX_SHORTCUT_M && forwardM < WRONG_TURN_ACCEPTANCE_M) {
+  if (direction < 0) return { ...match, candidate, alert: 'wrong_way' };
+  if (forkJumpM > MAX_SHORTCUT_M && evidenceM < WRONG_TURN_ACCEPTANCE_M) {
     return { ...match, candidate, alert: 'wrong_turn' };
   }
-  return startFollowing(section);
+  return startFollowing(match, section);
 }
 
 export function searchRoute(line: RouteLine, previousMatch: SearchingMatch, motion: Motion): RouteMatch {
@@ -113,8 +132,13 @@ export function searchRoute(line: RouteLine, previousMatch: SearchingMatch, moti
       : { ...previousMatch, cause: isOnLine ? cause : 'off_line', traveledM: traveledM + motion.stepM };
 
   const isJoinable = ({ progressM }: Projection): boolean => !isPrematureFinish(line, match, progressM);
-  const rejoin = match.candidate ? null : findRejoin(match, projections.filter(isJoinable));
-  if (rejoin) return startFollowing(rejoin);
+  const expectedSection = findExpectedSection(match, projections.filter(isJoinable));
+  if (expectedSection) {
+    const isParallel = isRunningParallel(match, expectedSection, motion);
+    const isReached = expectedSection.offsetM <= LEAVE_DISTANCE_M;
+    if (isReached && (isParallel || match.candidate === null)) return startFollowing(match, expectedSection);
+    if (isParallel) return { ...match, candidate: null };
+  }
 
   // Leaving the start backwards along a loop's last meters is still the wrong way.
   const sections = projections.filter(

@@ -2,8 +2,8 @@ import { getBearingDeg, getDistanceM, type Coordinate } from '../geo/coordinate'
 import type { TracePoint } from './types';
 
 /** A displacement counts as a step once it exceeds GPS drift, which grows with time up to a limit. */
-const MIN_STEP_M = 8;
-const DRIFT_SPEED_MPS = 0.3;
+const MIN_STEP_M = 5.5;
+const DRIFT_SPEED_MPS = 0.5;
 const MAX_DRIFT_M = 15;
 /** A net displacement of less than 12 m in 40 s is a stop. */
 const STOP_WINDOW_S = 40;

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { getProgressM } from '@/domain/navigation/navigationState';
+import { getProgressM } from '@/domain/navigation/routeProgress';
 import { describeGuidance } from '@/domain/run/describeGuidance';
 import type { GpsStatus } from '@/store/activeRunStore';
 import { logError } from '@/utils/errors';
@@ -38,7 +38,7 @@ function createBody({ state, guidedRoute, hasWriteFailed }: RunData, units: Unit
   const distanceText = `${formatDistance(state.recorder.distanceM, units)} run`;
   if (guidedRoute === null || state.navigation.isFinished) return distanceText;
   const { course } = guidedRoute;
-  const remainingM = course.line.lengthM - getProgressM(state.navigation, course);
+  const remainingM = course.routeLengthM - getProgressM(state.navigation, course);
   return `${distanceText} · ${formatDistance(remainingM, units)} to go`;
 }
 

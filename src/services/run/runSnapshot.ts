@@ -1,7 +1,6 @@
 import type { Coordinate } from '@/domain/geo/coordinate';
-import { getRouteProgress } from '@/domain/navigation/course';
 import { getGuidance } from '@/domain/navigation/guidance';
-import { getProgressM } from '@/domain/navigation/navigationState';
+import { getRouteProgress } from '@/domain/navigation/routeProgress';
 import type { Guidance } from '@/domain/navigation/types';
 import { getCurrentSpeedMps } from '@/domain/recording/recorder';
 import { estimateRemainingS } from '@/domain/run/recentSpeed';
@@ -25,8 +24,7 @@ export function createRunSnapshot(data: RunData, heartRateBpm: number | null, no
   const { run, state, guidedRoute } = data;
   const { recorder, navigation } = state;
   const fix = state.signal === 'good' ? state.filter.acceptedFix : null;
-  const progress =
-    guidedRoute && getRouteProgress(guidedRoute.course, getProgressM(navigation, guidedRoute.course));
+  const progress = guidedRoute && getRouteProgress(navigation, guidedRoute.course);
   const isUnderway = progress !== null && !navigation.isFinished;
 
   return {
