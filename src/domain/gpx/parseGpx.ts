@@ -48,6 +48,12 @@ function readLines(gpx: XmlNode[]): RoutePoint[][] {
     .filter((line) => line.length > 0);
 }
 
+function mergeLines(lines: RoutePoint[][]): RoutePoint[] {
+  const points = lines.flat();
+  if (!hasTwoDistinctPoints(points)) throw new GpxError('no_line');
+  return points;
+}
+
 function readName(gpx: XmlNode[], fileName: string): string {
   // GPX 1.0 has no `metadata` element: its name is a child of the root.
   const containers = [
@@ -73,11 +79,15 @@ export function parseGpx(bytes: Uint8Array, fileName = ''): GpxRoute {
   assertGpxSize(bytes.length);
   const gpx = readGpxDocument(bytes, MAX_POINT_COUNT);
   const lines = readLines(gpx);
-  const points = lines.flat();
+  const points = mergeLines(lines);
   const waypoints = listElements(gpx, 'wpt').map(readWaypoint);
   if (points.length > MAX_POINT_COUNT) throw new GpxError('too_many_points');
-  if (!hasTwoDistinctPoints(points)) throw new GpxError('no_line');
   return { name: readName(gpx, fileName), points, waypoints, gapsM: measureGaps(lines) };
+}
+
+/** Reads only the line. It has no size limit, because a route saved from a long run can exceed it. */
+export function parseGpxPoints(bytes: Uint8Array): RoutePoint[] {
+  return mergeLines(readLines(readGpxDocument(bytes)));
 }
 
 /** Reads a recording: its segments, with the time and heart rate of each point. It has no size limit. */
