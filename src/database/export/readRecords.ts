@@ -12,6 +12,15 @@ import type { ExportRecords } from './recordsSchema';
 /** Lists order equal rows by insertion, so a restore must insert them in the same order. */
 const INSERTION_ORDER = sql`rowid`;
 
+/** A restored feed is refreshed unconditionally at the next opportunity, which fetches its artwork. */
+const EMPTY_FEED_CACHE = {
+  artworkPath: null,
+  cachedArtworkUrl: null,
+  etag: null,
+  lastModified: null,
+  refreshedAt: null,
+};
+
 /**
  * Reads every record except an unsaved run and those that describe files, which an export omits.
  * Call it in a transaction, so that the references between the records hold.
@@ -34,8 +43,7 @@ export async function readRecords(queries: Queries): Promise<ExportRecords> {
     bookmarks: await queries.select().from(bookmarks).where(isSavedBookmark).orderBy(INSERTION_ORDER),
     healthSamples: await queries.select().from(healthSamples),
     coachMessages: await queries.select().from(coachMessages).orderBy(INSERTION_ORDER),
-    // Without its cache validators, the next refresh of a feed is unconditional and restores its artwork.
-    podcastFeeds: feedRows.map((feed) => ({ ...feed, artworkPath: null, etag: null, lastModified: null })),
+    podcastFeeds: feedRows.map((feed) => ({ ...feed, ...EMPTY_FEED_CACHE })),
     episodes: episodeRows.map((episode) => ({ ...episode, localPath: null })),
     playQueueEntries: await queries
       .select()
