@@ -67,7 +67,7 @@ export function createSampleSync({ adapters, database, dataChanges }: CoreServic
       dataChanges.notify('health');
     }
     if (!isHealthConnected(access)) return 'not_connected';
-    if (await healthSource.isLocked()) return 'locked';
+    if (await withTimeout(healthSource.isLocked(), HEALTH_READ_TIMEOUT_MS)) return 'locked';
 
     const results = await Promise.allSettled(DATA_TYPES.map(syncDataType));
     dataChanges.notify('health');
