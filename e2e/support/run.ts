@@ -30,3 +30,14 @@ export async function endRun(app: AppDriver) {
   await app.pressButton('End run');
   await app.getButton('Save').waitFor();
 }
+
+/** From the Routes tab. */
+export async function startDemoRoute(app: AppDriver, name: string) {
+  await app.pressButton(new RegExp(`^${name},`));
+  await app.pressButton('Start run');
+  await app.getButton('Pause').waitFor();
+}
+
+export function getCueCard(app: AppDriver) {
+  return app.root.getByRole('group', { name: 'Guidance' });
+}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { Services } from '@/services';
+import type { StartRunOptions } from '@/services/run/runData';
 import { requestConfirmation } from '@/store/dialogStore';
 import { showToast } from '@/store/toastStore';
 import { useAction, type Action } from '../useAction';
@@ -7,8 +8,6 @@ import { useServices } from '../useServices';
 import { useRunStatus } from './useActiveRun';
 import { fixLocationAccess, LOCATION_ACCESS_TEXTS } from './useLocationAccess';
 import { useOpenRunScreen } from './useRunNavigation';
-
-type RunOptions = Parameters<Services['run']['startRun']>[0];
 
 /** Prompts for the permission where possible. Otherwise it explains what blocks the run and offers the fix. */
 async function ensureLocationAccess(services: Services): Promise<boolean> {
@@ -24,12 +23,12 @@ async function ensureLocationAccess(services: Services): Promise<boolean> {
 }
 
 /** Starts a run and opens its screen. While another run is in progress, it opens that one instead. */
-export function useStartRun(): Action<RunOptions> {
+export function useStartRun(): Action<StartRunOptions> {
   const services = useServices();
   const status = useRunStatus();
   const openRunScreen = useOpenRunScreen();
 
-  return useAction(async (options: RunOptions) => {
+  return useAction(async (options: StartRunOptions) => {
     if (status) {
       showToast('Finish this run before you start another.', 'info');
       openRunScreen();

@@ -1,0 +1,88 @@
+import type { AppDriver } from '../support/appDriver';
+import { getCueCard, runDistance, startDemoRoute, startFreeRun } from '../support/run';
+import { expect, test } from './fixtures';
+
+async function waitForCue(app: AppDriver, text: string | RegExp) {
+  await expect(getCueCard(app)).toContainText(text, { timeout: 90_000 });
+}
+
+test('guidance states', async ({ app, devPanel, captureScreen }) => {
+  /** Sets a dev panel control, fast-forwards until the cue card shows `text`, and captures the screen. */
+  async function captureCue(name: string, [label, option]: [string, string], text: string | RegExp) {
+    await devPanel.selectOption(label, option);
+    await devPanel.selectOption('Time scale', '20×');
+    await waitForCue(app, text);
+    await devPanel.selectOption('Time scale', '1×');
+    await captureScreen(name);
+  }
+
+  await app.launch('demo');
+  await devPanel.selectOption('GPS signal', 'Lost');
+  await devPanel.selectOption('Position', '60 m off the route');
+  await startDemoRoute(app, 'Park loop');
+  await captureScreen('run-waiting-for-gps');
+
+  await devPanel.selectOption('GPS signal', 'Good');
+  await waitForCue(app, 'Head to the route');
+  await captureScreen('run-approach');
+
+  await devPanel.selectOption('Position', 'On the route');
+  await runDistance(app, devPanel, 0.9);
+  await captureScreen('run-turn');
+
+  await app.pressButton('Show elevation profile');
+  await captureScreen('run-elevation');
+  await app.pressButton('Show map');
+
+  await devPanel.selectOption('Network', 'Offline');
+  await captureCue('run-off-route', ['Position', '60 m off the route'], 'Off route');
+  await devPanel.selectOption('Network', 'Wi-Fi');
+  await app.pressButton('Show north up');
+  await captureCue('run-north-up', ['Position', 'On the route'], /Turn|Slight|Hairpin/);
+  await captureCue('run-wrong-way', ['Movement', 'Against the route'], 'Wrong way');
+  await devPanel.selectOption('Movement', 'Along the route');
+  await captureCue('run-weak-signal', ['GPS signal', 'Weak'], 'GPS signal');
+  await captureCue('run-signal-lost', ['GPS signal', 'Lost'], 'GPS signal lost');
+
+  await devPanel.selectOption('GPS signal', 'Good');
+  await devPanel.selectOption('Time scale', '60×');
+  await waitForCue(app, 'Route complete');
+  await devPanel.selectOption('Time scale', '1×');
+  await captureScreen('run-arrived');
+});
+
+test('free run', async ({ app, devPanel, captureScreen }) => {
+  await app.launch('empty');
+  await devPanel.selectOption('GPS signal', 'Lost');
+  await app.openTab('Run');
+  await captureScreen('run-tab-empty');
+  for (const access of ['Not asked', 'Denied', 'Approximate', 'Services off']) {
+    await devPanel.selectOption('Location', access);
+    await captureScreen(`run-tab-location-${access.toLowerCase().replace(' ', '-')}`);
+  }
+
+  await devPanel.selectOption('Location', 'Granted');
+  await startFreeRun(app);
+  await app.pressButton('Bookmark');
+  await captureScreen('run-bookmark-waiting-for-gps');
+
+  await devPanel.selectOption('GPS signal', 'Good');
+  await devPanel.selectOption('Battery level', '15%');
+  await runDistance(app, devPanel, 0.45);
+  await captureScreen('run-battery-warning');
+  await app.pressButton('Use saver');
+
+  await app.pressButton('Bookmark');
+  await captureScreen('run-bookmark');
+  await app.pressButton('Close');
+  await app.pressButton('Run options');
+  await captureScreen('run-options');
+  await app.pressButton('Close');
+  await app.pressButton('Minimise');
+  await captureScreen('run-banner');
+  await app.pressButton(/Return to the run/);
+  await app.pressButton('Pause');
+  await captureScreen('run-paused');
+  await app.pressButton('End');
+  await captureScreen('run-end-confirmation');
+});
