@@ -18,11 +18,7 @@ export function OfflineMapCard({ map, onPress }: { map: OfflineMap; onPress: () 
   const wayCount = formatCount(map.wayCount, 'path or road', 'paths and roads');
   return (
     <Card isPadded={false} className="flex-row items-center pr-1">
-      <PressableArea
-        aria-label={`${map.name}, ${size}, ${wayCount}`}
-        onPress={onPress}
-        className="flex-1 flex-row items-center gap-3.5 py-2.5 pl-2.5"
-      >
+      <PressableArea onPress={onPress} className="flex-1 flex-row items-center gap-3.5 py-2.5 pl-2.5">
         <RouteThumbnail previewLine={map.outline} isFilled />
         <View className="flex-1 gap-0.5">
           <AppText variant="cardTitle" numberOfLines={2}>
