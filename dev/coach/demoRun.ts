@@ -1,4 +1,4 @@
-import { getWorkoutDurationS, ZONE_SPEED_FACTORS } from '@/domain/coach/workouts';
+import { estimateDistanceM, ZONE_SPEED_FACTORS } from '@/domain/coach/workouts';
 import {
   findSegmentIndex,
   getCoordinateAtDistance,
@@ -14,6 +14,7 @@ import type { Workout } from '@/domain/workout/types';
 import { calculateMean } from '@/utils/math';
 
 const POINT_INTERVAL_S = 5;
+const LONG_RUN_DISTANCE_M = 9000;
 const START_BPM = 95;
 /** The fraction of the gap to the target heart rate that closes from one point to the next. */
 const HEART_RATE_RESPONSE = 0.18;
@@ -27,9 +28,16 @@ interface DemoRunOptions {
   speedMps: number;
 }
 
-/** Repeats the route, back and forth, as often as the workout needs. */
-function createCourse({ route, workout, speedMps }: DemoRunOptions): RoutePoint[] {
-  const lapCount = Math.max(1, Math.round((getWorkoutDurationS(workout) * speedMps) / route.distanceM));
+/** An easy run is one lap. Other runs cover the whole workout, and long runs never less than `LONG_RUN_DISTANCE_M`. */
+function getRunDistanceM({ route, workout, speedMps }: DemoRunOptions): number {
+  if (workout.type === 'easy') return route.distanceM;
+  const minDistanceM = workout.type === 'long' ? LONG_RUN_DISTANCE_M : route.distanceM;
+  return Math.max(minDistanceM, estimateDistanceM(workout, speedMps));
+}
+
+/** Repeats `route`, back and forth, until it is at least `distanceM` long. */
+function createCourse(route: Route, distanceM: number): RoutePoint[] {
+  const lapCount = Math.ceil(distanceM / route.distanceM);
   const reversedPoints = [...route.points].reverse();
   return Array.from({ length: lapCount }, (_, index) =>
     index % 2 === 0 ? route.points : reversedPoints,
@@ -38,15 +46,16 @@ function createCourse({ route, workout, speedMps }: DemoRunOptions): RoutePoint[
 
 function createTracePoints(options: DemoRunOptions): TracePoint[] {
   const { workout, startedAt, speedMps } = options;
-  const course = createCourse(options);
+  const runDistanceM = getRunDistanceM(options);
+  const course = createCourse(options.route, runDistanceM);
   const distancesM = getCumulativeDistances(course);
   const points: TracePoint[] = [];
   let bpm = START_BPM;
-  for (let distanceM = 0; distanceM < distancesM[course.length - 1];) {
+  for (let distanceM = 0; distanceM < runDistanceM;) {
     const elapsedS = points.length * POINT_INTERVAL_S;
     const step = getWorkoutProgress(workout, elapsedS)?.step ?? workout.steps[workout.steps.length - 1];
     const variation = 0.6 * Math.sin(elapsedS / 170 + startedAt) + 0.4 * Math.sin(elapsedS / 47);
-    bpm += ((step.minBpm + step.maxBpm) / 2 + 5 * variation - bpm) * HEART_RATE_RESPONSE;
+    bpm += (step.maxBpm - 6 + 5 * variation - bpm) * HEART_RATE_RESPONSE;
     points.push({
       ...getCoordinateAtDistance(course, distancesM, distanceM),
       ele: course[findSegmentIndex(distancesM, distanceM)].ele,

@@ -34,10 +34,11 @@ function getTimeOfDay({ ageDays, dayStart }: DemoDay, minuteOfDay: number): numb
   return addMinutes(dayStart, minuteOfDay + ((ageDays * 17) % 40)).getTime();
 }
 
-/** The demo runner misses some days, and leaves one hard session of the last week for the demo day. */
+/** The demo runner trains about four days a week, and leaves a hard session of the last week for today. */
 function isRunSkipped({ plan, inputs }: CoachAdvice, ageDays: number): boolean {
-  if (isHardSession(plan)) return ageDays <= 7 && inputs.hardSessions.count > 0;
-  return plan === 'easy' && (inputs.recentRuns.count > 1 || ageDays % 3 === 1);
+  if (isHardSession(plan) && ageDays <= 7 && inputs.hardSessions.count > 0) return true;
+  const maxRecentRunCount = plan === 'easy' && ageDays % 3 !== 0 ? 0 : 1;
+  return inputs.recentRuns.count > maxRecentRunCount;
 }
 
 /** Alternates between the two routes that are closest to `distanceM`. */

@@ -88,6 +88,7 @@ export const TREND_STYLES: Record<TrendInput, TrendStyle> = {
     rules: [
       { condition: 'Each run in the last 48 hours', effect: '−10' },
       { condition: 'Hard runs in any 7 days', effect: 'Max 2' },
+      { condition: 'Long run beyond your recent longest', effect: 'Max 10%' },
       { condition: 'For 48 hours after a very long run', effect: 'Easy' },
     ],
   },

@@ -69,7 +69,7 @@ function celebrateCompletedPlan(run: FinishedRun, context: CoachContext): Celebr
       `${name} in the bag!`,
       `${name} ticked off!`,
     ]),
-    detail: `${describeRun(run, context)} completes the day's plan.`,
+    detail: `Plan complete: ${describeRun(run, context)}.`,
   };
 }
 
@@ -89,9 +89,9 @@ function celebrateFinish(run: FinishedRun, context: CoachContext): Celebration {
   return {
     kind: 'run_finished',
     headline: selectVariant(getDayKey(context.now), [
-      'Your week is under way!',
+      'Another one in the bank!',
       'Nicely done!',
-      'Off the mark!',
+      'Good running!',
     ]),
     detail: `${describeRun(run, context)} for your first run of the week.`,
   };

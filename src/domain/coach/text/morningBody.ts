@@ -4,7 +4,8 @@ import { formatDuration } from '@/utils/formatDuration';
 import { MAX_HARD_SESSION_COUNT, type PlanDecision } from '../planSelection';
 import { filterRunsInWindow, RUN_HISTORY_WINDOW_MS } from '../runHistory';
 import type { CoachContext, CoachRun, Plan } from '../types';
-import { describeReadiness, type Readiness } from './readinessSentence';
+import type { Readiness } from './factors';
+import { describeReadiness } from './readinessSentence';
 import { describeRecentDay, selectVariant, spellNumber } from './wording';
 
 /** Each follows the sentence of `describeReadiness`. */
@@ -26,11 +27,11 @@ const CONCLUSIONS: Record<Plan, string[]> = {
   ],
   intervals: [
     'Readiness gets no higher than this, so spend it on speed.',
-    "With no run in the last 48 hours, you're as ready for speed as you can be.",
+    "Add fresh legs, and you're as ready for speed as you can be.",
     'Days like this are when fast running pays off most.',
   ],
   long: [
-    "You're ready to work, and with no long run in the last seven days, endurance comes first.",
+    'With no long run in the last seven days, endurance comes first.',
     "You haven't run long in the last seven days, and today you have the energy for it.",
     "Put that energy into a long run, as you haven't had one in the last seven days.",
   ],

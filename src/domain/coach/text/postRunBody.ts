@@ -1,38 +1,52 @@
+import type { SessionType } from '../../workout/types';
 import type { FinishedRun } from '../finishedRun';
 import type { PlanDecision } from '../planSelection';
 import type { CoachContext, Plan } from '../types';
+import { listFactors, type Readiness } from './factors';
 import { describeHardSessions, describeVeryLongRun } from './morningBody';
-import { describePenalties, type Readiness } from './readinessSentence';
+import { joinFactors } from './readinessSentence';
 import { capitalizeText, selectVariant } from './wording';
 
-const NEXT_STEPS: Record<Plan, string[]> = {
-  rest: [
-    'Plan on a day off tomorrow and let the work sink in.',
-    'Expect a rest day tomorrow. That is when you get fitter.',
-  ],
+const SESSION_REMARKS: Record<SessionType, string[]> = {
   easy: [
-    'Keep the next run easy, so that this one has time to pay off.',
-    'An easy run is the right way to follow it.',
+    'Easy runs like this are what fitness is built on.',
+    'Consistency counts for more than any single session, and you showed up.',
+    'Every easy run makes the hard ones feel a little lighter.',
   ],
   tempo: [
-    "With the week's long run done, a tempo run is next, once your legs feel fresh.",
-    'Your long run is done for the week, so a tempo run is next, as soon as your legs feel fresh.',
+    'Runs like this teach you to hold a strong pace for longer.',
+    'Tempo work is what makes race pace feel comfortable.',
   ],
-  intervals: ['Intervals are next, once your legs feel fresh.'],
+  intervals: [
+    'Fast intervals raise the ceiling for every other pace.',
+    'That was the hardest kind of session, and it is behind you.',
+  ],
   long: [
-    'A long run is due, so that comes next, once your legs feel fresh.',
-    "You're due a long run, so make that the next one when your legs feel fresh.",
+    'Time on your feet is what carries you through the end of a race.',
+    'Long runs build the endurance that the rest depends on.',
   ],
 };
 
-/** Names the other penalties when the run is not the only one. */
-function describeScore(readiness: Readiness): string {
-  const { hrv, sleep, restingHr, recentRuns } = readiness.inputs;
-  const hasOtherPenalty =
-    recentRuns.count > 1 || [hrv, sleep, restingHr].some((input) => input && input.contribution < 0);
-  return hasOtherPenalty
-    ? `${capitalizeText(describePenalties(readiness))}, which puts your readiness at ${readiness.readinessScore}.`
-    : `With this run counted, your readiness is ${readiness.readinessScore}.`;
+/** The next morning's inputs can change the plan, so none of these is a promise. */
+const NEXT_STEPS: Record<Plan, string[]> = {
+  rest: ['pencil in a day off for tomorrow', 'tomorrow looks like a rest day'],
+  easy: ['plan on keeping the next one easy', 'the next run should be a gentle one'],
+  tempo: ["with the week's long run done, a tempo run is next, once your legs feel fresh"],
+  intervals: ['intervals are next, once your legs feel fresh'],
+  long: [
+    'a long run is due next, once your legs feel fresh',
+    "you're due a long run as soon as your legs feel fresh",
+  ],
+};
+
+/** Gives the penalties as the reason for rest or an easy run, unless the run itself is the only one. */
+function describeNextStep(plan: Plan, readiness: Readiness): string {
+  const nextStep = selectVariant(readiness.dayKey, NEXT_STEPS[plan]);
+  const penalties = listFactors(readiness).filter(({ contribution }) => contribution < 0);
+  const hasOtherPenalty = penalties.length > 1 || readiness.inputs.recentRuns.count > 1;
+  return hasOtherPenalty && (plan === 'rest' || plan === 'easy')
+    ? `With ${joinFactors(penalties, 'nounPhrase')}, ${nextStep}.`
+    : `${capitalizeText(nextStep)}.`;
 }
 
 export function createPostRunBody(
@@ -41,18 +55,19 @@ export function createPostRunBody(
   run: FinishedRun,
   context: CoachContext,
 ): string {
+  const remark = selectVariant(readiness.dayKey, SESSION_REMARKS[run.sessionType]);
   switch (decision.reason) {
     case 'recovery_limit': {
-      const nextStep = decision.plan === 'rest' ? 'take tomorrow off' : 'go no harder than easy until then';
-      return `${describeVeryLongRun(decision.veryLongRun, context)}. Legs need at least 48 hours after an effort like that, so ${nextStep}.`;
+      const effort = describeVeryLongRun(decision.veryLongRun, context);
+      const nextStep =
+        decision.plan === 'rest' ? 'plan on a day off tomorrow' : 'go no harder than easy until then';
+      return `${effort}. Legs need at least 48 hours after an effort like that, so ${nextStep}.`;
     }
     case 'hard_session_limit': {
-      const opening =
-        run.endedAt === readiness.inputs.hardSessions.lastEndedAt ? 'This run makes' : "You've done";
       const nextRun = decision.plan === 'long' ? 'long and relaxed' : 'an easy one';
-      return `${opening} ${describeHardSessions(decision.hardSessionCount)}. Even with your readiness at ${readiness.readinessScore}, the next run is ${nextRun}.`;
+      return `${remark} You've done ${describeHardSessions(decision.hardSessionCount)}, so the next run is ${nextRun}.`;
     }
     case 'readiness':
-      return `${describeScore(readiness)} ${selectVariant(readiness.dayKey, NEXT_STEPS[decision.plan])}`;
+      return `${remark} ${describeNextStep(decision.plan, readiness)}`;
   }
 }
