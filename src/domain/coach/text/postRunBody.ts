@@ -1,6 +1,7 @@
 import type { SessionType } from '../../workout/types';
 import type { FinishedRun } from '../finishedRun';
 import type { PlanDecision } from '../planSelection';
+import { isHardSession } from '../runHistory';
 import type { CoachContext, Plan } from '../types';
 import { listFactors, type Readiness } from './factors';
 import { describeHardSessions, describeVeryLongRun } from './morningBody';
@@ -68,6 +69,8 @@ export function createPostRunBody(
       return `${remark} You've done ${describeHardSessions(decision.hardSessionCount)}, so the next run is ${nextRun}.`;
     }
     case 'readiness':
-      return `${remark} ${describeNextStep(decision.plan, readiness)}`;
+      return isHardSession(run.sessionType) && decision.plan === 'tempo'
+        ? `${remark} There is room for one more hard session, but wait until your legs feel fresh.`
+        : `${remark} ${describeNextStep(decision.plan, readiness)}`;
   }
 }
