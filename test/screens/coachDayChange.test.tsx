@@ -21,7 +21,7 @@ async function renderCoachWithBlockedHealthRead() {
   let resolveRead = () => {};
   const pendingRead = new Promise<'synced'>((resolve) => (resolveRead = () => resolve('synced')));
   jest.spyOn(services.health, 'syncSamples').mockReturnValue(pendingRead);
-  return { fakes, headline, onCommit, finishHealthRead: () => act(async () => resolveRead()) };
+  return { coach, fakes, headline, onCommit, finishHealthRead: () => act(async () => resolveRead()) };
 }
 
 it('replaces the message at midnight while Coach is visible', async () => {
@@ -66,4 +66,16 @@ it("does not show yesterday's advice when the hidden tab is opened on the next m
   await finishHealthRead();
 
   expect(staleHeadline).toBeNull();
+});
+
+it('generates no message for the hidden tab when the app is resumed at 00:05', async () => {
+  const { coach, fakes, finishHealthRead } = await renderCoachWithBlockedHealthRead();
+  await pressControl('tab', 'Routes');
+  await act(async () => fakes.appState.setForeground(false));
+  fakes.clock.setTime(getTestTime(1, 0, 5));
+
+  await act(async () => fakes.appState.setForeground(true));
+  await finishHealthRead();
+
+  expect(await coach.listMessages()).toHaveLength(1);
 });

@@ -1,17 +1,23 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type { CoachMessage, CoachMessageSummary } from '@/domain/coach/types';
 import type { DayKey } from '@/utils/dayKey';
 import { useAction, type Action } from '../useAction';
+import { useIsForeground } from '../useDeviceState';
 import { useLocalQuery } from '../useLocalQuery';
 import { useServices } from '../useServices';
 
 /** `today` comes from `useTodayKey`. When it changes, the query is pending until that day's message exists. */
 export function useTodayMessage(today: DayKey): UseQueryResult<CoachMessage> {
   const { coach } = useServices();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
   return useLocalQuery({
     queryKey: ['coach', 'today', today],
     queryFn: coach.getTodayMessage,
     topics: ['coach'],
+    // A hidden tab stays mounted. It must not generate the message before the night's sleep has arrived.
+    enabled: ({ state }) => (isFocused && isForeground) || state.data !== undefined,
     gcTime: 0,
   });
 }

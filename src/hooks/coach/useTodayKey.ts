@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 import { getDayKey, type DayKey } from '@/utils/dayKey';
 import { useIsForeground } from '../useDeviceState';
@@ -11,8 +10,6 @@ const POLL_INTERVAL_MS = 1000;
 export function useTodayKey(): DayKey {
   const { clock } = useServices().adapters;
   const isForeground = useIsForeground();
-  // A tab stays mounted while hidden. This renders it in the same commit that shows it again.
-  useIsFocused();
 
   const subscribe = useCallback(
     (onChange: () => void) => {
