@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { isWeekend } from 'date-fns/isWeekend';
 import type { Queries } from '@/database/database';
 import { insertActiveMessage } from '@/database/repositories/coachMessages';
+import { findRoute } from '@/database/repositories/routes';
 import { insertRun } from '@/database/repositories/runs';
 import { createMorningAdvice, createPostRunAdvice } from '@/domain/coach/advice';
 import { isHardSession } from '@/domain/coach/runHistory';
@@ -77,7 +78,7 @@ export async function seedTrainingHistory(services: Services): Promise<void> {
   const now = clock.now();
   const today = getDayKey(now);
   const summaries = await services.routes.listRoutes();
-  const loadedRoutes = await Promise.all(summaries.map(({ id }) => services.routes.getRoute(id)));
+  const loadedRoutes = await Promise.all(summaries.map(({ id }) => findRoute(services.database.queries, id)));
   const routes = loadedRoutes.filter((route) => route !== null);
   const samples = await services.health.listSamples(addDaysToKey(today, -DEMO_DAY_COUNT), today);
   const runs: CoachRun[] = [];

@@ -29,8 +29,8 @@ test('coach with six weeks of training', async ({ app, devPanel, captureScreen }
 
   await app.pressButton('Start');
   await captureScreen('coach-start');
-  await app.pressButton('Start a free run');
-  await runDistance(app, devPanel, 5);
+  await app.pressButton('Start free run');
+  await runDistance(app, devPanel, 4);
   await endRun(app);
   await expect(app.getText('Recover well')).toBeVisible();
   await captureScreen('coach-celebration');

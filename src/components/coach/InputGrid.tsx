@@ -21,10 +21,10 @@ function getContributionTone(contribution: number): Tone {
 
 function InputCard({ label, trend, value, detail, contribution }: InputDescription): ReactNode {
   const valueText = value ?? 'Missing';
-  const pointsText = contribution === null ? '' : `, ${formatSignedInteger(contribution)} points`;
+  const pointsText = contribution === null ? '' : `${formatSignedInteger(contribution)}, `;
   return (
     <PressableCard
-      aria-label={`${label}: ${valueText}, ${detail}${pointsText}`}
+      aria-label={`${label}: ${pointsText}${valueText}, ${detail}`}
       onPress={() => router.push(`/coach/trend/${trend}`)}
       isPadded={false}
       containerClassName="flex-1"
@@ -40,7 +40,7 @@ function InputCard({ label, trend, value, detail, contribution }: InputDescripti
           </AppText>
         )}
       </View>
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center justify-between gap-1">
         <AppText variant="number" tone={value === null ? 'secondary' : 'primary'}>
           {valueText}
         </AppText>

@@ -4,9 +4,8 @@ import type { DayKey } from '@/utils/dayKey';
 import { AppText } from '../ui/AppText';
 import { InputGrid } from './InputGrid';
 import { RecoveryTips } from './RecoveryTips';
-import { TipCard } from './TipCard';
 
-/** What follows the plan card: the explanation, `children`, the tips and the inputs. */
+/** What follows the plan card: the explanation, `children`, any recovery tips and the inputs. */
 export function MessageExplanation({
   message,
   today,
@@ -18,7 +17,7 @@ export function MessageExplanation({
         {message.body}
       </AppText>
       {children}
-      {message.kind === 'post_run' ? <RecoveryTips tips={message.tips} /> : <TipCard tips={message.tips} />}
+      {(message.kind === 'post_run' || message.plan === 'rest') && <RecoveryTips tips={message.tips} />}
       <InputGrid inputs={message.inputs} today={today} />
     </>
   );

@@ -11,7 +11,7 @@ import { StartWorkoutSheet } from './StartWorkoutSheet';
 
 /** Start and Send to watch. A post-run plan is for a later day, so it cannot be started. */
 export function PlanActions({ message }: { message: CoachMessage }): ReactNode {
-  const { id, kind, workout, distanceM, sentToWatch } = message;
+  const { id, kind, workout, distanceM, tips, sentToWatch } = message;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const markSentToWatch = useMarkSentToWatch();
   const { sendWorkout, isSending, outcome } = useSendToWatch(() => markSentToWatch.mutate(id));
@@ -38,7 +38,12 @@ export function PlanActions({ message }: { message: CoachMessage }): ReactNode {
       {!workout && <ActionNote text="A rest day has no workout to send." />}
       {sentToWatch && outcome === null && <ActionNote text="Already handed over for your watch." />}
       {isSheetOpen && workout && distanceM !== null && (
-        <StartWorkoutSheet workout={workout} distanceM={distanceM} onClose={() => setIsSheetOpen(false)} />
+        <StartWorkoutSheet
+          workout={workout}
+          distanceM={distanceM}
+          tips={tips}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </View>
   );
