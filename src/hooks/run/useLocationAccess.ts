@@ -28,7 +28,7 @@ export const LOCATION_ACCESS_TEXTS: Record<
   },
   services_disabled: {
     title: 'Location services are off',
-    message: "Location is switched off for the whole phone. Turn it on in the phone's settings to run.",
+    message: 'Location is switched off for the whole phone. Turn it on to start a run.',
     actionLabel: 'Turn on',
   },
 };

@@ -1,5 +1,6 @@
-import { router, useNavigationContainerRef, usePathname } from 'expo-router';
+import { useNavigationContainerRef, usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import type { RunSnapshot } from '@/store/activeRunStore';
 import { useRunStatus } from './useActiveRun';
 
 interface NavigationTree {
@@ -12,10 +13,15 @@ function containsScreen(tree: NavigationTree | undefined, screenName: string): b
   );
 }
 
+function getScreenName(status: RunSnapshot['status'] | null): 'active-run' | 'run-summary' {
+  return status === 'ended' ? 'run-summary' : 'active-run';
+}
+
 /** Returns a function that shows the run in progress, going back to its screen when that is already open. */
 export function useOpenRunScreen(): () => void {
   const navigationRef = useNavigationContainerRef();
-  const screenName = useRunStatus() === 'ended' ? 'run-summary' : 'active-run';
+  const router = useRouter();
+  const screenName = getScreenName(useRunStatus());
   return () => {
     if (containsScreen(navigationRef.getRootState(), screenName)) router.dismissTo(`/${screenName}`);
     else router.navigate(`/${screenName}`);
@@ -26,9 +32,10 @@ export function useOpenRunScreen(): () => void {
 export function useOpenRestoredRun(): void {
   const status = useRunStatus();
   const pathname = usePathname();
-  const openRunScreen = useOpenRunScreen();
+  // Unlike the imported `router`, this one can navigate from an effect of the first render.
+  const router = useRouter();
   const openRestoredRun = useEffectEvent(() => {
-    if (status && pathname === '/') openRunScreen();
+    if (status && pathname === '/') router.navigate(`/${getScreenName(status)}`);
   });
   useEffect(() => openRestoredRun(), []);
 }
