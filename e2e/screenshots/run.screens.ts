@@ -1,10 +1,5 @@
-import type { AppDriver } from '../support/appDriver';
-import { getCueCard, runDistance, startDemoRoute, startFreeRun } from '../support/run';
+import { endRun, runDistance, startDemoRoute, startFreeRun, waitForCue } from '../support/run';
 import { expect, test } from './fixtures';
-
-async function waitForCue(app: AppDriver, text: string | RegExp) {
-  await expect(getCueCard(app)).toContainText(text, { timeout: 90_000 });
-}
 
 test('guidance states', async ({ app, devPanel, captureScreen }) => {
   /** Sets a dev panel control, fast-forwards until the cue card shows `text`, and captures the screen. */
@@ -29,6 +24,10 @@ test('guidance states', async ({ app, devPanel, captureScreen }) => {
   await devPanel.selectOption('Position', 'On the route');
   await runDistance(app, devPanel, 0.9);
   await captureScreen('run-turn');
+  await app.pressButton('Bookmark');
+  await app.pressButton('Save bookmark');
+  await expect(app.getText('Water bookmark added')).toBeVisible();
+  await expect(app.getText('Water bookmark added')).toBeHidden();
 
   await app.pressButton('Show elevation profile');
   await captureScreen('run-elevation');
@@ -49,6 +48,15 @@ test('guidance states', async ({ app, devPanel, captureScreen }) => {
   await waitForCue(app, 'Route complete');
   await devPanel.selectOption('Time scale', '1×');
   await captureScreen('run-arrived');
+
+  await endRun(app);
+  await expect(app.getText('Run complete')).toBeVisible();
+  await app.page.waitForTimeout(800);
+  await captureScreen('run-summary');
+  await app.scrollToTop('Session type');
+  await captureScreen('run-summary-details');
+  await app.pressButton('Discard');
+  await captureScreen('run-summary-discard');
 });
 
 test('free run', async ({ app, devPanel, captureScreen }) => {
@@ -85,4 +93,28 @@ test('free run', async ({ app, devPanel, captureScreen }) => {
   await captureScreen('run-paused');
   await app.pressButton('End');
   await captureScreen('run-end-confirmation');
+});
+
+test('history', async ({ app, captureScreen }) => {
+  await app.launch('demo');
+  await app.openTab('Run');
+  await expect(app.getText('GPS ready')).toBeVisible();
+  await captureScreen('run-tab');
+  await app.scrollToTop('This week');
+  await captureScreen('run-tab-history');
+
+  await app
+    .getButton(/ km in /)
+    .first()
+    .click();
+  await expect(app.getText('Splits')).toBeVisible();
+  await captureScreen('run-saved');
+  await app.scrollToTop('Heart rate');
+  await captureScreen('run-saved-splits');
+  await app.pressButton('Back');
+
+  await startFreeRun(app);
+  await endRun(app);
+  await expect(app.getText('Started by accident?')).toBeVisible();
+  await captureScreen('run-summary-short');
 });

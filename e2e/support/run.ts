@@ -41,3 +41,7 @@ export async function startDemoRoute(app: AppDriver, name: string) {
 export function getCueCard(app: AppDriver) {
   return app.root.getByRole('group', { name: 'Guidance' });
 }
+
+export async function waitForCue(app: AppDriver, text: string | RegExp) {
+  await expect(getCueCard(app)).toContainText(text, { timeout: 90_000 });
+}

@@ -39,7 +39,7 @@ function BannerContent({ run }: { run: RunSnapshot }): ReactNode {
   return (
     <View className={TINT_CLASSES[tone]} style={{ paddingTop: top }}>
       <PressableArea
-        aria-label={`${title}. Return to the run`}
+        aria-label={`${title}, ${time}, ${distance}. Return to the run`}
         onPress={openRunScreen}
         className="flex-row items-center gap-2 px-4"
       >

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { SESSION_NAMES } from '@/domain/workout/types';
 import { navigateBack } from '@/hooks/useBackNavigation';
 import { useServices } from '@/hooks/useServices';
 import { useProfileSetting } from '@/hooks/useSettings';
@@ -53,7 +54,7 @@ export function RunTopBar({ run, isProfileShown, onToggleProfile }: RunTopBarPro
       />
       <View className="flex-1">
         <AppText role="heading" variant="label" numberOfLines={1} maxFontSizeMultiplier={1.15}>
-          {run.route?.name ?? 'No route'}
+          {run.route?.name ?? (run.workout ? SESSION_NAMES[run.workout.type] : 'Exploring')}
         </AppText>
         <AppText variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.15}>
           {describeTiming(run)}

@@ -1,0 +1,46 @@
+import type { Guidance, RoutePointer } from '@/domain/navigation/types';
+import { TEST_ORIGIN } from '@test/factories/geo';
+import { createTestRoute } from '@test/factories/routes';
+import { getCue } from './cue';
+
+const [RIGHT_TURN, LEFT_TURN] = createTestRoute().turns;
+const TURN_GUIDANCE: Guidance = { type: 'turn', turn: RIGHT_TURN, distanceM: 80, chainedTurn: LEFT_TURN };
+const ACTIVE_RUN = { status: 'active', gpsStatus: 'good', guidance: TURN_GUIDANCE } as const;
+
+function createOffRouteRun(bearings: Pick<RoutePointer, 'bearingDeg' | 'relativeBearingDeg'>) {
+  const guidance: Guidance = {
+    type: 'off_route',
+    pointer: { target: TEST_ORIGIN, distanceM: 60, ...bearings },
+  };
+  return { ...ACTIVE_RUN, guidance };
+}
+
+it('shows an arrow for the next turn and one for its chained turn', () => {
+  expect(getCue(ACTIVE_RUN, 'km', 0)).toMatchObject({
+    icon: { material: 'turn-right' },
+    chainedIcon: { material: 'turn-left' },
+  });
+});
+
+it.each([
+  ['weak', 'Weak GPS signal'],
+  ['lost', 'GPS signal lost'],
+] as const)('replaces an outdated turn while the signal is %s', (gpsStatus, expectedTitle) => {
+  expect(getCue({ ...ACTIVE_RUN, gpsStatus }, 'km', 0).title).toBe(expectedTitle);
+});
+
+it('reports no GPS problem during a pause', () => {
+  expect(getCue({ ...ACTIVE_RUN, status: 'paused', gpsStatus: 'lost' }, 'km', 0).title).toBe('Paused');
+});
+
+it('points a moving runner back relative to the direction of travel', () => {
+  const run = createOffRouteRun({ bearingDeg: 200, relativeBearingDeg: -90 });
+
+  expect(getCue(run, 'km', 0).iconRotationDeg).toBe(-90);
+});
+
+it('points a standing runner back relative to the top of the map', () => {
+  const run = createOffRouteRun({ bearingDeg: 200, relativeBearingDeg: null });
+
+  expect(getCue(run, 'km', 50).iconRotationDeg).toBe(150);
+});
