@@ -1,14 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Portal } from '@/components/ui/Portal';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import type { Place } from '@/domain/places/types';
+import { useOnlineFeatures } from '@/hooks/planner/useOnlineFeatures';
 import { useAndroidBackButton } from '@/hooks/useBackNavigation';
 import { PlaceResults } from './PlaceResults';
-import { SEARCH_LABEL } from './PlannerTopBar';
+import { SEARCH_LABEL, SEARCH_OFFLINE_NOTE } from './PlannerTopBar';
 
 /** Longer than any place name with its region. */
 const MAX_TEXT_LENGTH = 120;
@@ -29,6 +31,7 @@ export function PlaceSearchOverlay(props: PlaceSearchOverlayProps): ReactNode {
 
 function PlaceSearchPage({ center, onSelect, onClose }: PlaceSearchOverlayProps): ReactNode {
   const [text, setText] = useState('');
+  const { canSearch } = useOnlineFeatures();
   useAndroidBackButton(onClose);
 
   const topBar = (
@@ -40,6 +43,7 @@ function PlaceSearchPage({ center, onSelect, onClose }: PlaceSearchOverlayProps)
           value={text}
           onChangeText={setText}
           maxLength={MAX_TEXT_LENGTH}
+          readOnly={!canSearch}
           autoFocus
         />
       </View>
@@ -53,7 +57,16 @@ function PlaceSearchPage({ center, onSelect, onClose }: PlaceSearchOverlayProps)
       className="absolute inset-0 bg-background"
     >
       <Screen topBar={topBar}>
-        <PlaceResults text={text} center={center} onSelect={onSelect} />
+        {canSearch ? (
+          <PlaceResults text={text} center={center} onSelect={onSelect} />
+        ) : (
+          <EmptyState
+            icon="cloud-offline"
+            tone="warning"
+            title={SEARCH_OFFLINE_NOTE}
+            message="You can still plan on the map."
+          />
+        )}
       </Screen>
     </View>
   );

@@ -11,7 +11,6 @@ import { getWaypointPosition } from '@/domain/planner/plan';
 import { addWaypoint } from '@/domain/planner/planEdits';
 import type { Route } from '@/domain/routes/types';
 import { useLeaveGuard } from '@/hooks/planner/useLeaveGuard';
-import { useOnlineFeatures } from '@/hooks/planner/useOnlineFeatures';
 import { usePlanEditor } from '@/hooks/planner/usePlanEditor';
 import { PLANNING_ZOOM, usePlannerCamera } from '@/hooks/planner/usePlannerCamera';
 import { useBottomPadding, useLayoutSize } from '@/hooks/useLayout';
@@ -43,7 +42,6 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
   );
   const [overlay, setOverlay] = useState<'search' | 'tools' | 'save' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
-  const { canSearch } = useOnlineFeatures();
   const leavePlanner = useLeaveGuard(
     editor.hasEdits && editor.waypoints.length > 0,
     route ? `Your changes to "${route.name}" will be lost.` : 'The route you planned will be lost.',
@@ -117,7 +115,7 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
         )}
       </Card>
 
-      {overlay === 'search' && canSearch && (
+      {overlay === 'search' && (
         <PlaceSearchOverlay center={camera.center} onSelect={showPlace} onClose={closeOverlay} />
       )}
       {overlay === 'tools' && (
