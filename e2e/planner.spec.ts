@@ -107,14 +107,12 @@ test('a planned route can be edited again', async ({ app }) => {
   const planner = await openPlanner(app);
   await planner.tapMap([-60, 100], [-60, -96]);
   await planner.saveRoute('One way');
-  await app.pressButton(/^One way/);
 
-  await app.pressButton('More actions');
+  await app.pressButton('Actions for One way');
   await app.pressButton(/^Edit/);
   await app.pressButton('Route tools');
   await app.pressButton(/^Out and back/);
   await planner.saveRoute('There and back');
-  await app.pressButton('Back');
 
   await expect(app.getButton(/^There and back.*2\.0 km/)).toBeVisible();
   await expect(app.getButton(/^One way/)).toBeHidden();

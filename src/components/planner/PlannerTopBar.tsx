@@ -8,10 +8,11 @@ import { useOnlineFeatures } from '@/hooks/planner/useOnlineFeatures';
 import { navigateBack } from '@/hooks/useBackNavigation';
 
 export const SEARCH_LABEL = 'Search trails and towns';
+export const SEARCH_OFFLINE_NOTE = 'Search needs a connection';
 
 export function PlannerTopBar({ onSearch }: { onSearch: () => void }): ReactNode {
   const { canSearch } = useOnlineFeatures();
-  const label = canSearch ? SEARCH_LABEL : 'Search needs a connection';
+  const label = canSearch ? SEARCH_LABEL : SEARCH_OFFLINE_NOTE;
   return (
     <View className="flex-row gap-2">
       <IconButton icon="close" label="Close planner" onPress={navigateBack} />
