@@ -1,6 +1,6 @@
 /** Stand-ins for podcast hosts. They request nothing but the audio file on the preview's own origin. */
 import type { FeedClient, FeedResponse, FileDownloader } from '@/ports/podcasts';
-import { FakeTransfer } from '../../test/fakes/podcasts/fileDownloader';
+import { FakeTransfer } from '@test/fakes/podcasts/fileDownloader';
 import { browserFileStorage } from '../core/fileStorage';
 import { createDevStore } from '../createDevStore';
 import { drawArtwork } from './drawArtwork';

@@ -5,6 +5,12 @@ import type { AppDriver } from './appDriver';
 /** The newest episode of the feed that `addFeed` adds by default. */
 export const SAMPLE_EPISODE_TITLE = DEFAULT_SHOW.episodeTitles[0];
 
+/** From any tab. */
+export async function openPodcasts(app: AppDriver) {
+  await app.openTab('Settings');
+  await app.pressButton(/^Podcasts/);
+}
+
 export async function submitFeedAddress(app: AppDriver, address: string) {
   await app.fillField('Feed address', address);
   await app.pressButton('Subscribe');

@@ -1,5 +1,5 @@
 import { BYTES_PER_MB } from '@/utils/units';
-import { createEpisode } from '../../../test/factories/podcasts';
+import { createEpisode } from '@test/factories/podcasts';
 import { describeEpisodeStatus, type DownloadView } from './episodeStatus';
 import type { Episode } from './types';
 

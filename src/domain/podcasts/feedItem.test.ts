@@ -1,4 +1,4 @@
-import { readFeed, writeFeed, writeItem } from '../../../test/factories/feeds';
+import { readFeed, writeFeed, writeItem } from '@test/factories/feeds';
 
 function readItem(fields: Parameters<typeof writeItem>[1]) {
   return readFeed(writeFeed([writeItem(1, fields)])).items[0];
@@ -36,6 +36,12 @@ it('prefers the plain title to an earlier itunes:title', () => {
 
 it('reads a field under an unusual namespace prefix', () => {
   expect(readItem({ 'ns0:duration': '60' }).durationS).toBe(60);
+});
+
+it('reads a date with no-break spaces', () => {
+  expect(readItem({ pubDate: '6\u00a0Jan\u00a02027 10:30 GMT' }).publishedAt).toBe(
+    Date.UTC(2027, 0, 6, 10, 30),
+  );
 });
 
 it('keeps an item without a guid or a date', () => {

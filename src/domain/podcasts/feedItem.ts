@@ -20,7 +20,7 @@ const MAX_CHAPTER_COUNT = 500;
 const MIN_PLAUSIBLE_SIZE_BYTES = 16 * 1024;
 
 export function normalizeLine(text: string): string {
-  return truncateText(text.replace(/\s{2,}|[\n\t]/g, ' ').trim(), MAX_LINE_LENGTH);
+  return truncateText(text.replace(/\s{2,}|[^\S ]/g, ' ').trim(), MAX_LINE_LENGTH);
 }
 
 /** Reads a short field. Entities are decoded again, because hosts escape titles twice or inside CDATA. */

@@ -1,4 +1,4 @@
-import { readFeed, writeFeed, writeItem, writeItems } from '../../../test/factories/feeds';
+import { readFeed, writeFeed, writeItem, writeItems } from '@test/factories/feeds';
 import { parseFeed, takeItems } from './parseFeed';
 
 const SMALL_FEED = writeFeed(

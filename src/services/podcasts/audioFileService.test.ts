@@ -1,6 +1,6 @@
-import { createAudioBytes, storeEpisode } from '../../../test/factories/podcasts';
-import { openPodcasts } from '../../../test/openPodcasts';
-import { flushPromises } from '../../../test/waitUntil';
+import { createAudioBytes, storeEpisode } from '@test/factories/podcasts';
+import { openPodcasts } from '@test/openPodcasts';
+import { flushPromises } from '@test/waitUntil';
 
 describe('importAudioFile', () => {
   it('copies the file under its id and lists it as an episode', async () => {

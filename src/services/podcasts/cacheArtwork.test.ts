@@ -1,7 +1,7 @@
 import { BYTES_PER_MB } from '@/utils/units';
-import { writeItems } from '../../../test/factories/feeds';
-import { openPodcasts } from '../../../test/openPodcasts';
-import { flushPromises } from '../../../test/waitUntil';
+import { writeItems } from '@test/factories/feeds';
+import { openPodcasts } from '@test/openPodcasts';
+import { flushPromises } from '@test/waitUntil';
 
 const PNG_BYTES = Buffer.from('\x89PNG\r\n', 'latin1');
 

@@ -1,8 +1,8 @@
 import type { DownloadFailure } from '@/domain/podcasts/download';
 import { BYTES_PER_MB } from '@/utils/units';
-import { createAudioBytes, storeEpisode } from '../../../test/factories/podcasts';
-import { openPodcasts } from '../../../test/openPodcasts';
-import { flushPromises } from '../../../test/waitUntil';
+import { createAudioBytes, storeEpisode } from '@test/factories/podcasts';
+import { openPodcasts } from '@test/openPodcasts';
+import { flushPromises } from '@test/waitUntil';
 
 const AUDIO = createAudioBytes(1000);
 

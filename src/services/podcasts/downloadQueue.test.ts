@@ -1,5 +1,5 @@
-import { createAudioBytes, storeEpisode } from '../../../test/factories/podcasts';
-import { openPodcasts } from '../../../test/openPodcasts';
+import { createAudioBytes, storeEpisode } from '@test/factories/podcasts';
+import { openPodcasts } from '@test/openPodcasts';
 
 const AUDIO = createAudioBytes(1000);
 

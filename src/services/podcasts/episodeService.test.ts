@@ -1,5 +1,5 @@
-import { storeEpisode } from '../../../test/factories/podcasts';
-import { openPodcasts } from '../../../test/openPodcasts';
+import { storeEpisode } from '@test/factories/podcasts';
+import { openPodcasts } from '@test/openPodcasts';
 
 describe('searchEpisodes', () => {
   it.each([

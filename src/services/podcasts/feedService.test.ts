@@ -1,6 +1,6 @@
-import { FEED_URL, writeFeed, writeItem, writeItems } from '../../../test/factories/feeds';
-import { createAudioBytes } from '../../../test/factories/podcasts';
-import { openPodcasts } from '../../../test/openPodcasts';
+import { FEED_URL, writeFeed, writeItem, writeItems } from '@test/factories/feeds';
+import { createAudioBytes } from '@test/factories/podcasts';
+import { openPodcasts } from '@test/openPodcasts';
 
 describe('addFeed', () => {
   it('stores the feed and lists its episodes newest first', async () => {

@@ -1,5 +1,5 @@
-import { FEED_URL, writeItems } from '../../../test/factories/feeds';
-import { openPodcasts } from '../../../test/openPodcasts';
+import { FEED_URL, writeItems } from '@test/factories/feeds';
+import { openPodcasts } from '@test/openPodcasts';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,5 +1,5 @@
-import { writeItem, writeItems } from '../../../test/factories/feeds';
-import { openPodcasts } from '../../../test/openPodcasts';
+import { writeItem, writeItems } from '@test/factories/feeds';
+import { openPodcasts } from '@test/openPodcasts';
 
 type Context = Awaited<ReturnType<typeof openPodcasts>>;
 

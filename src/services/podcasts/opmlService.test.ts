@@ -1,8 +1,8 @@
 import { parseOpml, writeOpml } from '@/domain/podcasts/opml';
 import { BYTES_PER_MB } from '@/utils/units';
-import { FEED_URL, writeFeed, writeItems } from '../../../test/factories/feeds';
-import { storeFeed } from '../../../test/factories/podcasts';
-import { openPodcasts } from '../../../test/openPodcasts';
+import { FEED_URL, writeFeed, writeItems } from '@test/factories/feeds';
+import { storeFeed } from '@test/factories/podcasts';
+import { openPodcasts } from '@test/openPodcasts';
 
 const OPML = writeOpml([
   { title: 'Gone', url: 'https://gone.example/rss' },
