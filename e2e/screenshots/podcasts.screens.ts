@@ -1,9 +1,9 @@
-import { addFeed, getEpisodeRow, submitFeedAddress } from '../support/podcasts';
+import { addFeed, getEpisodeRow, openPodcasts, submitFeedAddress } from '../support/podcasts';
 import { expect, test } from './fixtures';
 
 test('first podcast', async ({ app, devPanel, captureScreen }) => {
   await app.launch('empty');
-  await app.restart('/podcasts');
+  await openPodcasts(app);
   await expect(app.getText('No podcasts yet')).toBeVisible();
   await captureScreen('podcasts-empty');
 
@@ -29,7 +29,7 @@ test('first podcast', async ({ app, devPanel, captureScreen }) => {
 
 test('library, feed and downloads', async ({ app, devPanel, captureScreen }) => {
   await app.launch('demo');
-  await app.restart('/podcasts');
+  await openPodcasts(app);
   await app.pressButton(/The Long Run.*episodes/);
   await app.pressButton('Play: Pacing your first 50K');
   await captureScreen('podcasts-feed');

@@ -25,9 +25,7 @@ export async function addFeed(app: AppDriver, address = `${DEFAULT_SHOW.host}/fe
 
 /** The button that opens the episode's sheet. It contains the episode's status. */
 export function getEpisodeRow(app: AppDriver, title: string) {
-  return app.root
-    .getByRole('button', { name: `${title}, ` })
-    .and(app.root.locator(`[aria-label^="${title}"]`));
+  return app.root.getByRole('button').and(app.page.locator(':not([aria-label])')).filter({ hasText: title });
 }
 
 export async function downloadEpisode(app: AppDriver, title: string) {

@@ -61,7 +61,6 @@ export const EpisodeRow = memo(function EpisodeRow({
     <Card isPadded={false}>
       <View className="flex-row items-center pr-1.5">
         <PressableArea
-          aria-label={`${episode.title}, ${details}, ${status.text}`}
           onPress={() => onOpen(episode)}
           className="flex-1 flex-row items-center gap-3 py-3 pl-3.5"
         >
