@@ -118,3 +118,27 @@ test('history', async ({ app, captureScreen }) => {
   await expect(app.getText('Started by accident?')).toBeVisible();
   await captureScreen('run-summary-short');
 });
+
+test('workout with a podcast, in miles', async ({ app, devPanel, captureScreen }) => {
+  await app.launch('demo');
+  await app.openTab('Settings');
+  await app.selectChip('Miles');
+  await app.openTab('Coach');
+  await app.pressButton('Start');
+  await app.pressButton(/^Ridge and lakes/);
+  await app.pressButton('Run options');
+  await app.pressButton('Podcasts');
+  await app.pressButton(/The Long Run.*episodes/);
+  await app.pressButton('Play: Pacing your first 50K');
+  await captureScreen('run-banner-over-podcasts');
+
+  await app.pressButton(/Return to the run/);
+  await runDistance(app, devPanel, 0.5);
+  await captureScreen('run-workout');
+  await devPanel.selectOption('Battery level', '15%');
+  await runDistance(app, devPanel, 1);
+  await captureScreen('run-workout-battery-warning');
+  await app.pressButton('Dismiss battery warning');
+  await app.pressButton('Show elevation profile');
+  await captureScreen('run-workout-elevation');
+});

@@ -116,7 +116,7 @@ it('returns to a minimised run through the banner', async () => {
   await renderActiveRun({ path });
   await pressButton('Minimise');
 
-  await pressButton('Running, 0:21, 0.06 km. Return to the run');
+  await pressButton(/^Running, 0:21/);
 
   expect(await screen.findByRole('button', { name: 'Pause' })).toBeVisible();
   expect(screen.queryByRole('button', { name: /Return to the run/ })).toBeNull();

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useElapsedTime } from '@/hooks/run/useElapsedTime';
 import { useBottomPadding, useLayoutSize } from '@/hooks/useLayout';
 import type { RunSnapshot } from '@/store/activeRunStore';
 import { MiniPlayer } from '../player/MiniPlayer';
@@ -20,6 +21,7 @@ export function ActiveRun({ run }: { run: RunSnapshot }): ReactNode {
   const paddingBottom = useBottomPadding();
   const [{ height }, handleLayout] = useLayoutSize();
   const [isProfileShown, setIsProfileShown] = useState(false);
+  const elapsedS = useElapsedTime(run.timer);
   const isCompact = height < MIN_REGULAR_HEIGHT;
 
   return (
@@ -31,14 +33,14 @@ export function ActiveRun({ run }: { run: RunSnapshot }): ReactNode {
           onToggleProfile={() => setIsProfileShown(!isProfileShown)}
         />
         <View className={`flex-1 px-4 ${isCompact ? 'gap-1.5' : 'gap-2.5'}`}>
-          <CueCard run={run} isCompact={isCompact} />
+          <CueCard run={run} elapsedS={elapsedS} isCompact={isCompact} />
           <RunNotice run={run} />
           {isProfileShown && run.route && run.progress ? (
             <ElevationPanel route={run.route} progress={run.progress} />
           ) : (
             <LiveMap run={run} />
           )}
-          <LiveMetrics run={run} isCompact={isCompact} />
+          <LiveMetrics run={run} elapsedS={elapsedS} isCompact={isCompact} />
           <MiniPlayer showsPlaceholder={!isCompact} />
           <RunButtons isPaused={run.status === 'paused'} />
         </View>

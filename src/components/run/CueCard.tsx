@@ -15,8 +15,8 @@ import { getCue, type Cue } from './cue';
 const MAX_LARGE_TITLE_LENGTH = 12;
 const MAX_LARGE_DETAIL_LENGTH = 22;
 
-function getTitleVariant({ title, isTitleDistance, action }: Cue): TextVariant {
-  if (isTitleDistance) return 'metricHero';
+function getTitleVariant({ title, isTitleNumeric, action }: Cue): TextVariant {
+  if (isTitleNumeric) return 'metricHero';
   return action || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
 }
 
@@ -38,10 +38,18 @@ function CueButton({ action }: Pick<Cue, 'action'>): ReactNode {
   );
 }
 
+interface CueCardProps {
+  run: RunSnapshot;
+  elapsedS: number;
+  isCompact: boolean;
+}
+
 /** What to do next. Its height is fixed, so that a new cue never moves the map. */
-export function CueCard({ run, isCompact }: { run: RunSnapshot; isCompact: boolean }): ReactNode {
+export function CueCard({ run, elapsedS, isCompact }: CueCardProps): ReactNode {
   const [mapOrientation] = usePreference('mapOrientation');
-  const cue = getCue(run, useUnits(), mapOrientation === 'heading_up' ? (run.headingDeg ?? 0) : 0);
+  const units = useUnits();
+  const mapHeadingDeg = mapOrientation === 'heading_up' ? (run.headingDeg ?? 0) : 0;
+  const cue = getCue(run, { units, elapsedS, mapHeadingDeg });
   const iconTone = SURFACES[cue.variant].contentTone;
   const textTone = iconTone === 'onFill' ? 'onFill' : 'primary';
 
@@ -78,7 +86,7 @@ export function CueCard({ run, isCompact }: { run: RunSnapshot; isCompact: boole
         <AppText
           variant={getDetailVariant(cue, isCompact)}
           tone={textTone}
-          numberOfLines={isCompact && cue.isTitleDistance ? 1 : 2}
+          numberOfLines={isCompact && cue.isTitleNumeric ? 1 : 2}
           adjustsFontSizeToFit
           minimumFontScale={0.8}
           maxFontSizeMultiplier={1.1}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BOOKMARK_LABELS } from '@/domain/bookmarks/bookmarkDetails';
 import { createEndpointMarkers } from '@/domain/map/markers';
@@ -37,7 +37,8 @@ function NextBookmarkChip({ bookmark, distanceM }: BookmarkAhead): ReactNode {
   return <MapChip {...BOOKMARK_STYLES[bookmark.type]} label={label} />;
 }
 
-export function LiveMap({ run }: { run: RunSnapshot }): ReactNode {
+/** Memoized, so that a tick of the timer causes no map work. */
+export const LiveMap = memo(function LiveMap({ run }: { run: RunSnapshot }): ReactNode {
   const { route, position, headingDeg, progress } = run;
   const isOnline = useIsOnline();
   const bookmarks = useLiveBookmarks(run);
@@ -77,4 +78,4 @@ export function LiveMap({ run }: { run: RunSnapshot }): ReactNode {
       )}
     </Card>
   );
-}
+});

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getHeartRateZone, getMaxHeartRate } from '@/domain/profile/heartRateZones';
-import { useElapsedTime } from '@/hooks/run/useElapsedTime';
 import { useProfile, useUnits } from '@/hooks/useSettings';
 import type { RunSnapshot } from '@/store/activeRunStore';
 import { formatDistanceValue } from '@/utils/formatDistance';
@@ -18,11 +17,16 @@ function HeartRateStat({ bpm, startedAt }: { bpm: number; startedAt: number }): 
   return <Stat value={String(bpm)} label={`bpm · Z${zone}`} tone="danger" />;
 }
 
+interface LiveMetricsProps {
+  run: RunSnapshot;
+  elapsedS: number;
+  isCompact: boolean;
+}
+
 /** Average pace fills the second row when there is no heart rate or no route. */
-export function LiveMetrics({ run, isCompact }: { run: RunSnapshot; isCompact: boolean }): ReactNode {
+export function LiveMetrics({ run, elapsedS, isCompact }: LiveMetricsProps): ReactNode {
   const { heartRateBpm, progress, workout } = run;
   const units = useUnits();
-  const elapsedS = useElapsedTime(run.timer);
 
   return (
     <Card isPadded={false} className={`px-2 ${isCompact ? 'gap-0.5 pb-1.5 pt-1' : 'gap-2 pb-3 pt-2'}`}>

@@ -1,6 +1,9 @@
 import type { Guidance } from '@/domain/navigation/types';
 import { describeGuidance, type GuidanceText } from '@/domain/run/describeGuidance';
+import { getWorkoutProgress } from '@/domain/run/workoutProgress';
+import type { Workout } from '@/domain/workout/types';
 import type { GpsStatus, RunSnapshot } from '@/store/activeRunStore';
+import { formatTimer } from '@/utils/formatDuration';
 import type { Units } from '@/utils/units';
 import { getTurnIcon } from '../routes/turnIcons';
 import type { IconName } from '../ui/Icon';
@@ -11,7 +14,7 @@ interface CueStyle {
   icon: IconName;
   iconRotationDeg?: number;
   chainedIcon?: IconName;
-  isTitleDistance?: boolean;
+  isTitleNumeric?: boolean;
   action?: 'reverse' | 'retry_tracking';
 }
 
@@ -55,7 +58,7 @@ function getGuidanceStyle(guidance: Guidance, mapHeadingDeg: number): CueStyle {
         variant: 'accent',
         icon: getTurnIcon(guidance.turn),
         chainedIcon: guidance.chainedTurn ? getTurnIcon(guidance.chainedTurn) : undefined,
-        isTitleDistance: true,
+        isTitleNumeric: true,
       };
     case 'approach':
     case 'off_route':
@@ -79,13 +82,38 @@ function getGuidanceStyle(guidance: Guidance, mapHeadingDeg: number): CueStyle {
   }
 }
 
-/** Returns what the cue card shows. `mapHeadingDeg` is the bearing that points up on the map. */
+function getWorkoutCue(workout: Workout, elapsedS: number): Cue | null {
+  const progress = getWorkoutProgress(workout, elapsedS);
+  if (!progress) return null;
+  const { name, minBpm, maxBpm } = progress.step;
+  return {
+    variant: 'accent',
+    icon: 'stopwatch',
+    title: formatTimer(progress.remainingS),
+    detail: `${name} · ${minBpm}–${maxBpm} bpm`,
+    isTitleNumeric: true,
+  };
+}
+
+interface CueContext {
+  units: Units;
+  elapsedS: number;
+  /** The bearing that points up on the map. */
+  mapHeadingDeg: number;
+}
+
+/** Returns what the cue card shows. Without a route to follow, a workout's current step takes the card. */
 export function getCue(
-  { status, gpsStatus, guidance }: Pick<RunSnapshot, 'status' | 'gpsStatus' | 'guidance'>,
-  units: Units,
-  mapHeadingDeg: number,
+  {
+    status,
+    gpsStatus,
+    guidance,
+    workout,
+  }: Pick<RunSnapshot, 'status' | 'gpsStatus' | 'guidance' | 'workout'>,
+  { units, elapsedS, mapHeadingDeg }: CueContext,
 ): Cue {
   if (status === 'paused') return PAUSED_CUE;
   if (gpsStatus !== 'good') return GPS_CUES[gpsStatus];
-  return { ...getGuidanceStyle(guidance, mapHeadingDeg), ...describeGuidance(guidance, units) };
+  const workoutCue = workout && guidance.type === 'free_run' ? getWorkoutCue(workout, elapsedS) : null;
+  return workoutCue ?? { ...getGuidanceStyle(guidance, mapHeadingDeg), ...describeGuidance(guidance, units) };
 }

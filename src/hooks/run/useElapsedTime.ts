@@ -1,4 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useReducer } from 'react';
 import { getElapsedS, type RunTimer } from '@/domain/run/timer';
 import { useIsForeground } from '../useDeviceState';
 import { useServices } from '../useServices';
@@ -10,12 +10,19 @@ const POLL_INTERVAL_MS = 250;
 export function useElapsedTime(timer: RunTimer): number {
   const { clock } = useServices().adapters;
   const isTicking = useIsForeground() && timer.runningSince !== null;
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const interval = isTicking ? setInterval(onChange, POLL_INTERVAL_MS) : undefined;
-      return () => clearInterval(interval);
-    },
-    [isTicking],
-  );
-  return useSyncExternalStore(subscribe, () => Math.floor(getElapsedS(timer, clock.now())));
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const readElapsedS = (): number => Math.floor(getElapsedS(timer, clock.now()));
+  const elapsedS = readElapsedS();
+
+  const pollClock = useEffectEvent(() => {
+    if (readElapsedS() !== elapsedS) requestRender();
+  });
+
+  useEffect(() => {
+    if (!isTicking) return;
+    const interval = setInterval(() => pollClock(), POLL_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [isTicking]);
+
+  return elapsedS;
 }
