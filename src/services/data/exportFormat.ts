@@ -60,5 +60,6 @@ export function parseExportDocument(json: unknown): ExportDocument {
   if (header.data.version > EXPORT_HEADER.version) throw new RestoreError('newer_version');
   const result = documentSchema.safeParse(json);
   if (!result.success || !hasValidReferences(result.data.records)) throw new RestoreError('damaged');
-  return result.data;
+  // Zod's copy reorders the keys of nested values, and the records must be stored as they were.
+  return { ...result.data, records: (json as ExportDocument).records };
 }

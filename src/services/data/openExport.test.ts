@@ -16,6 +16,7 @@ beforeAll(async () => {
 const createFile = (content: Uint8Array | string) =>
   createFakes().filePicker.setNextFile('export.zip', content);
 const openContent = (content: Uint8Array | string) => openExport(createFile(content));
+const createUncompressedCopy = async () => Buffer.from(await editArchive(validBytes, () => {}));
 
 it.each(['', 'Shopping list'])('rejects the text %j as foreign', async (text) => {
   await expect(openContent(text)).rejects.toThrow(FOREIGN_MESSAGE);
@@ -40,7 +41,7 @@ it('rejects a truncated file as damaged', async () => {
 });
 
 it('detects one changed digit by the checksum', async () => {
-  const uncompressedBytes = Buffer.from(await editArchive(validBytes, () => {}));
+  const uncompressedBytes = await createUncompressedCopy();
   uncompressedBytes.write('lat="47', uncompressedBytes.lastIndexOf('lat="57'));
 
   await expect(openContent(uncompressedBytes)).rejects.toThrow(DAMAGED_MESSAGE);
@@ -82,7 +83,7 @@ it.each([
   [1024 ** 3, TOO_LARGE_MESSAGE],
   [10, DAMAGED_MESSAGE],
 ])('rejects an entry that declares %d unpacked bytes with "%s"', async (declaredSize, message) => {
-  const bytes = Buffer.from(validBytes);
+  const bytes = await createUncompressedCopy();
   const sizeFieldOffset = bytes.lastIndexOf('PK\x01\x02') + 24;
   bytes.writeUInt32LE(declaredSize, sizeFieldOffset);
 
