@@ -47,5 +47,5 @@ export async function drawWays(
     }
     drawings.push(drawing);
   }
-  return drawings;
+  return drawings.filter(({ paths }) => Object.values(paths).some((path) => path !== ''));
 }

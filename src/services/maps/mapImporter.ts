@@ -6,8 +6,7 @@ import type { ExternalFile } from '@/ports/files';
 import { createMapImportStore, type MapImportState } from '@/store/mapImportStore';
 import { getErrorMessage, logError, UserFacingError } from '@/utils/errors';
 import { BYTES_PER_MB } from '@/utils/units';
-import type { CoreServices } from '../core';
-import { storeMap } from './storeMap';
+import { storeMap, type ImportContext } from './storeMap';
 
 export const MAX_MAP_FILE_MB = 50;
 /** The part of the progress bar that reading fills; storing fills the rest. */
@@ -32,7 +31,7 @@ export interface MapImporter {
 
 class ImportCancelledError extends Error {}
 
-export function createMapImporter(core: CoreServices): MapImporter {
+export function createMapImporter(core: ImportContext): MapImporter {
   const importStore = createMapImportStore();
   let isCancelled = false;
   let pendingImport: Promise<OfflineMap | null> | null = null;

@@ -4,6 +4,7 @@ import { completeMap, deleteOfflineMap, insertIncompleteMap } from '@/database/r
 import type { PlacedCell } from '@/domain/ways/cellBuilder';
 import type { MapBuilder } from '@/domain/ways/mapBuilder';
 import type { OfflineMap } from '@/domain/ways/types';
+import type { CoreAdapters } from '@/ports/core';
 import { splitIntoChunks } from '@/utils/array';
 import type { CoreServices } from '../core';
 
@@ -11,6 +12,10 @@ import type { CoreServices } from '../core';
 const MAX_BATCH_POINT_COUNT = 50_000;
 const MAX_BATCH_CELL_COUNT = 200;
 const NAME_BATCH_SIZE = 500;
+
+export interface ImportContext extends Pick<CoreServices, 'database' | 'dataChanges'> {
+  adapters: Pick<CoreAdapters, 'clock' | 'createId'>;
+}
 
 function* groupIntoBatches(cells: Iterable<PlacedCell>): Generator<PlacedCell[]> {
   let batch: PlacedCell[] = [];
@@ -28,7 +33,7 @@ function* groupIntoBatches(cells: Iterable<PlacedCell>): Generator<PlacedCell[]>
 
 /** Stores the content of `builder`. When `onProgress` or a write throws, the stored rows are deleted. */
 export async function storeMap(
-  { adapters, database: { queries } }: CoreServices,
+  { adapters, database: { queries } }: ImportContext,
   name: string,
   builder: MapBuilder,
   onProgress: (fraction: number) => void,
