@@ -22,10 +22,10 @@ export default function RootLayout(): ReactNode {
   const isOnboarded = useProfile() !== null;
   return (
     <ThemedStack>
-      <Stack.Protected guard={isOnboarded}>
+      <Stack.Protected guard={isOnboarded} redirectTo="/onboarding">
         <Stack.Screen name="(main)" />
       </Stack.Protected>
-      <Stack.Protected guard={!isOnboarded}>
+      <Stack.Protected guard={!isOnboarded} redirectTo="/">
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
     </ThemedStack>
