@@ -17,6 +17,7 @@ test('first podcast', async ({ app, devPanel, captureScreen }) => {
 
   await devPanel.selectOption('Feed requests', 'Succeed');
   await addFeed(app, 'daily.example');
+  await expect(getEpisodeRow(app, 'Kilometre 5000')).toBeVisible();
   await captureScreen('podcasts-feed-importing');
   await app.selectChip('Downloaded');
   await expect(app.getText('Nothing downloaded')).toBeVisible();
@@ -64,6 +65,8 @@ test('library, feed and downloads', async ({ app, devPanel, captureScreen }) => 
 
   await app.pressButton('Back');
   await captureScreen('podcasts-library');
+  await app.selectChip('Latest episodes');
+  await captureScreen('podcasts-latest');
   await app.pressButton('Import and export');
   await captureScreen('podcasts-opml');
   await app.pressButton('Close');

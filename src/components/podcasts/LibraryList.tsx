@@ -1,98 +1,88 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { ChipGroup, type ChipOption } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryState } from '@/components/ui/QueryState';
-import { TextButton } from '@/components/ui/TextButton';
 import { VirtualList } from '@/components/ui/VirtualList';
-import type { EpisodeSummary } from '@/domain/podcasts/types';
-import { useAudioFileEpisodes } from '@/hooks/podcasts/useEpisodes';
-import { useFeeds } from '@/hooks/podcasts/useFeeds';
-import { useImportAudioFile, useImportOpml } from '@/hooks/podcasts/usePodcastFiles';
+import type { EpisodeSummary, FeedSummary } from '@/domain/podcasts/types';
+import { useLibrary, type Library } from '@/hooks/podcasts/useFeeds';
 import { useNow } from '@/hooks/useDeviceState';
+import { AddButtons } from './AddButtons';
 import { AddFeedSheet } from './AddFeedSheet';
 import { ConnectionNotice } from './ConnectionNotice';
 import { DownloadsLink } from './DownloadsLink';
+import { EmptyLibrary } from './EmptyLibrary';
 import { EpisodeRow } from './EpisodeRow';
 import { EpisodeSheet } from './EpisodeSheet';
 import { FeedCard } from './FeedCard';
 import { PullToRefresh } from './RefreshControls';
 import { SectionStart } from './SectionStart';
 
-function AddButtons({ onAddFeed }: { onAddFeed: () => void }): ReactNode {
-  const importAudioFile = useImportAudioFile();
-  return (
-    <View className="flex-row gap-2">
-      <Button icon="add" label="Add podcast" className="grow" onPress={onAddFeed} />
-      <Button
-        variant="neutral"
-        icon="musical-notes-outline"
-        label="Add file"
-        className="grow"
-        isLoading={importAudioFile.isPending}
-        onPress={() => importAudioFile.mutate()}
-      />
-    </View>
-  );
+type LibraryView = 'shows' | 'latest';
+
+const VIEW_OPTIONS: ChipOption<LibraryView>[] = [
+  { value: 'shows', label: 'Your shows' },
+  { value: 'latest', label: 'Latest episodes' },
+];
+
+function selectRows(library: Library, view: LibraryView): (FeedSummary | EpisodeSummary)[] {
+  return view === 'latest' ? library.latestEpisodes : [...library.feeds, ...library.audioFiles];
 }
 
-function EmptyLibrary({ onAddFeed }: { onAddFeed: () => void }): ReactNode {
-  const importOpml = useImportOpml();
-  return (
-    <EmptyState
-      icon="headset"
-      title="No podcasts yet"
-      message="Download episodes before you head out. They play without a signal and make way for every turn cue."
-    >
-      <AddButtons onAddFeed={onAddFeed} />
-      <TextButton label="Import from another app (OPML)" onPress={() => importOpml.mutate()} />
-    </EmptyState>
-  );
-}
-
-/** The runner's podcasts, followed by their local audio files. */
 export function LibraryList(): ReactNode {
   const now = useNow();
-  const feedQuery = useFeeds();
-  const fileQuery = useAudioFileEpisodes();
+  const query = useLibrary();
+  const [view, setView] = useState<LibraryView>('shows');
   const [isAddingFeed, setIsAddingFeed] = useState(false);
   const [openEpisode, setOpenEpisode] = useState<EpisodeSummary | null>(null);
-  const feeds = feedQuery.data ?? [];
-  const rows = [...feeds, ...(fileQuery.data ?? [])];
+  const { feeds = [], audioFiles = [] } = query.data ?? {};
+  const hasContent = feeds.length > 0 || audioFiles.length > 0;
   const openAddSheet = (): void => setIsAddingFeed(true);
 
   return (
     <>
       <VirtualList
-        data={rows}
+        data={query.data && selectRows(query.data, view)}
         keyExtractor={(row) => row.id}
-        getItemType={(row) => ('url' in row ? 'feed' : 'file')}
+        getItemType={(row) => ('url' in row ? 'feed' : 'episode')}
         refreshControl={<PullToRefresh />}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <Header overline="Listen as you run" title="Podcasts" />
             <ConnectionNotice />
-            {rows.length > 0 && <AddButtons onAddFeed={openAddSheet} />}
-            {rows.length > 0 && <DownloadsLink />}
+            {hasContent && (
+              <>
+                <AddButtons onAddFeed={openAddSheet} />
+                <DownloadsLink />
+                <View className="mt-3">
+                  <ChipGroup label="Show" options={VIEW_OPTIONS} value={view} onChange={setView} />
+                </View>
+              </>
+            )}
           </View>
         }
         ListEmptyComponent={
-          <QueryState<unknown>
-            query={feedQuery.isSuccess ? fileQuery : feedQuery}
-            errorTitle="Couldn't load your podcasts"
-          >
-            {() => <EmptyLibrary onAddFeed={openAddSheet} />}
+          <QueryState query={query} errorTitle="Couldn't load your podcasts">
+            {() =>
+              hasContent ? (
+                <EmptyState
+                  icon="checkmark-done"
+                  title="All caught up"
+                  message="Refresh to look for new episodes."
+                />
+              ) : (
+                <EmptyLibrary onAddFeed={openAddSheet} />
+              )
+            }
           </QueryState>
         }
-        renderItem={({ item, index }) =>
+        renderItem={({ item }) =>
           'url' in item ? (
-            <SectionStart title="Your shows" isFirstRow={index === 0}>
-              <FeedCard feed={item} now={now} />
-            </SectionStart>
+            <FeedCard feed={item} now={now} />
           ) : (
-            <SectionStart title="Audio files" isFirstRow={index === feeds.length}>
-              <EpisodeRow episode={item} onOpen={setOpenEpisode} />
+            <SectionStart title="Audio files" isFirstRow={item === audioFiles[0]}>
+              <EpisodeRow episode={item} showsArtwork onOpen={setOpenEpisode} />
             </SectionStart>
           )
         }

@@ -74,6 +74,10 @@ export function listDownloadedEpisodes(queries: Queries): Promise<EpisodeSummary
   return listEpisodes(queries, FILTER_CONDITIONS.downloaded);
 }
 
+export function listUnplayedEpisodes(queries: Queries, limit: number): Promise<EpisodeSummary[]> {
+  return listEpisodes(queries, FILTER_CONDITIONS.unplayed, { offset: 0, limit });
+}
+
 export function listAudioFileEpisodes(queries: Queries): Promise<EpisodeSummary[]> {
   return listEpisodes(queries, isNull(episodes.feedId));
 }

@@ -33,15 +33,6 @@ export function useEpisodeSearch(search: EpisodeSearch): UseInfiniteQueryResult<
   });
 }
 
-export function useAudioFileEpisodes(): UseQueryResult<EpisodeSummary[]> {
-  const { podcasts } = useServices();
-  return useLocalQuery({
-    queryKey: ['audioFileEpisodes'],
-    queryFn: () => podcasts.listAudioFileEpisodes(),
-    topics: ['episodes'],
-  });
-}
-
 export function useEpisodeWithNotes(episodeId: string): UseQueryResult<EpisodeWithNotes | null> {
   const { podcasts } = useServices();
   return useLocalQuery({

@@ -1,7 +1,7 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import type { FeedSummary } from '@/domain/podcasts/types';
+import type { EpisodeSummary, FeedSummary } from '@/domain/podcasts/types';
 import type { AddedFeed } from '@/services/podcasts/feedService';
 import { requestConfirmation } from '@/store/dialogStore';
 import type { FeedSyncStatus } from '@/store/feedSyncStore';
@@ -13,11 +13,21 @@ import { useIsForeground, useIsOnline } from '../useDeviceState';
 import { useLocalQuery } from '../useLocalQuery';
 import { useServices, useServiceStore } from '../useServices';
 
-export function useFeeds(): UseQueryResult<FeedSummary[]> {
-  const { feeds } = useServices().podcasts;
+export interface Library {
+  feeds: FeedSummary[];
+  audioFiles: EpisodeSummary[];
+  latestEpisodes: EpisodeSummary[];
+}
+
+export function useLibrary(): UseQueryResult<Library> {
+  const { podcasts } = useServices();
   return useLocalQuery({
-    queryKey: ['feeds'],
-    queryFn: () => feeds.listFeeds(),
+    queryKey: ['podcastLibrary'],
+    queryFn: async () => ({
+      feeds: await podcasts.feeds.listFeeds(),
+      audioFiles: await podcasts.listAudioFileEpisodes(),
+      latestEpisodes: await podcasts.listLatestEpisodes(),
+    }),
     topics: ['feeds', 'episodes'],
   });
 }

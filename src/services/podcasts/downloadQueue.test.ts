@@ -82,6 +82,15 @@ describe('after a restart', () => {
     expect(fakes.fileDownloader.transfers).toHaveLength(2);
   });
 
+  it('deletes partial files when the queue is empty', async () => {
+    const { fakes, listStoredFiles } = await openPodcasts();
+    await fakes.fileStorage.writeBytes('podcasts/partial/a.part', AUDIO);
+
+    await openPodcasts(fakes);
+
+    expect(listStoredFiles()).toEqual([]);
+  });
+
   it('keeps a paused download paused, with its progress', async () => {
     const { fakes, downloads, services } = await openWithRunningDownload();
     await downloads.pauseDownload('a');

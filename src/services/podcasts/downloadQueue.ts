@@ -15,9 +15,10 @@ import {
   type DownloadStore,
 } from '@/store/downloadStore';
 import type { Unsubscribe } from '@/utils/emitter';
+import { logError } from '@/utils/errors';
 import type { CoreServices, Lifecycle } from '../core';
 import { createDownloadScheduler } from './downloadScheduler';
-import { getTemporaryPath } from './storagePaths';
+import { getTemporaryPath, TEMPORARY_DIRECTORY } from './storagePaths';
 
 export interface DownloadQueue extends Lifecycle {
   store: DownloadStore;
@@ -44,6 +45,7 @@ function requeueIfConnectionLost(download: Download): Download {
 
 export function createDownloadQueue(core: CoreServices): DownloadQueue {
   const { queries } = core.database;
+  const { fileStorage } = core.adapters;
   const store = createDownloadStore();
   const scheduler = createDownloadScheduler(core, store);
   const commandMutex = new Mutex();
@@ -91,7 +93,7 @@ export function createDownloadQueue(core: CoreServices): DownloadQueue {
         await deleteDownload(queries, episodeId);
         removeDownload(store, episodeId);
         await scheduler.cancelJob(episodeId);
-        await core.adapters.fileStorage.deleteFile(getTemporaryPath(episodeId));
+        await fileStorage.deleteFile(getTemporaryPath(episodeId));
         core.dataChanges.notify('episodes');
       }),
 
@@ -103,7 +105,14 @@ export function createDownloadQueue(core: CoreServices): DownloadQueue {
       }),
 
     async start() {
-      store.setState({ downloads: await listDownloads(queries) });
+      const downloads = await listDownloads(queries);
+      // A crash or a restored backup can leave partial files that belong to no download.
+      if (downloads.length === 0) {
+        await fileStorage
+          .deleteDirectory(TEMPORARY_DIRECTORY)
+          .catch((error: unknown) => logError('deletePartialFiles', error));
+      }
+      store.setState({ downloads });
       subscriptions = [
         core.networkStore.subscribe(continueQueue),
         core.settings.store.subscribe(updateNetworkAccess),

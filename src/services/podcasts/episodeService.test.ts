@@ -60,3 +60,12 @@ it('marks an episode as not downloaded when its file is gone at playback', async
   expect(await podcasts.resolveLocalUri(id)).toBeNull();
   expect(await podcasts.listDownloadedEpisodes()).toEqual([]);
 });
+
+it('lists the unplayed episodes of all feeds, newest first', async () => {
+  const { services, podcasts } = await openPodcasts();
+  await storeEpisode(services, { id: 'older', feedId: 'a', publishedAt: 1 });
+  await storeEpisode(services, { id: 'newer', feedId: 'b', publishedAt: 2 });
+  await storeEpisode(services, { id: 'played', feedId: 'a', publishedAt: 3, isPlayed: true });
+
+  expect((await podcasts.listLatestEpisodes()).map(({ id }) => id)).toEqual(['newer', 'older']);
+});

@@ -16,6 +16,8 @@ export interface EpisodeService {
   listDownloadedEpisodes(): Promise<EpisodeSummary[]>;
   /** Returns the local audio files, the latest addition first. */
   listAudioFileEpisodes(): Promise<EpisodeSummary[]>;
+  /** Returns the newest `EPISODE_PAGE_SIZE` unplayed episodes of all feeds and local audio files. */
+  listLatestEpisodes(): Promise<EpisodeSummary[]>;
   /** Returns up to `EPISODE_PAGE_SIZE` episodes, newest first. */
   searchEpisodes(search: EpisodeSearch, pageIndex?: number): Promise<EpisodeSummary[]>;
   /** Returns plain text. */
@@ -41,6 +43,7 @@ export function createEpisodeService({ adapters, database, dataChanges }: CoreSe
     getEpisodes: (episodeIds) => episodeRepository.getEpisodes(queries, episodeIds),
     listDownloadedEpisodes: () => episodeRepository.listDownloadedEpisodes(queries),
     listAudioFileEpisodes: () => episodeRepository.listAudioFileEpisodes(queries),
+    listLatestEpisodes: () => episodeRepository.listUnplayedEpisodes(queries, EPISODE_PAGE_SIZE),
     searchEpisodes: (search, pageIndex = 0) =>
       episodeRepository.searchEpisodes(queries, search, {
         offset: pageIndex * EPISODE_PAGE_SIZE,

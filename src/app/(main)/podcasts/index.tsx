@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
+import { LibraryActions } from '@/components/podcasts/LibraryActions';
 import { LibraryList } from '@/components/podcasts/LibraryList';
-import { OpmlMenu } from '@/components/podcasts/OpmlMenu';
 import { PodcastScreen } from '@/components/podcasts/PodcastScreen';
-import { RefreshButton } from '@/components/podcasts/RefreshControls';
 import { useMissingFileCheck } from '@/hooks/podcasts/useDownloads';
 import { useRefreshOnOpen } from '@/hooks/podcasts/useFeeds';
 
@@ -10,14 +9,7 @@ export default function PodcastsScreen(): ReactNode {
   useRefreshOnOpen();
   useMissingFileCheck();
   return (
-    <PodcastScreen
-      actions={
-        <>
-          <RefreshButton />
-          <OpmlMenu />
-        </>
-      }
-    >
+    <PodcastScreen actions={<LibraryActions />}>
       <LibraryList />
     </PodcastScreen>
   );

@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { FlatIconButton } from '@/components/ui/IconButton';
-import { useFeeds } from '@/hooks/podcasts/useFeeds';
+import { useLibrary } from '@/hooks/podcasts/useFeeds';
 import { useExportOpml, useImportOpml } from '@/hooks/podcasts/usePodcastFiles';
+import { RefreshButton } from './RefreshControls';
 
-export function OpmlMenu(): ReactNode {
+/** The top bar's Refresh button and OPML menu. */
+export function LibraryActions(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const hasFeeds = Boolean(useFeeds().data?.length);
+  const hasFeeds = Boolean(useLibrary().data?.feeds.length);
   const importOpml = useImportOpml();
   const exportOpml = useExportOpml();
 
@@ -25,6 +27,7 @@ export function OpmlMenu(): ReactNode {
 
   return (
     <>
+      {hasFeeds && <RefreshButton />}
       <FlatIconButton icon="ellipsis-horizontal" label="Import and export" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ActionSheet
