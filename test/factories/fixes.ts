@@ -1,10 +1,12 @@
-import type { Coordinate } from '@/domain/geo/coordinate';
+import { offsetCoordinate, type Coordinate } from '@/domain/geo/coordinate';
 import { getCoordinateAtDistance, getCumulativeDistances } from '@/domain/geo/line';
 import type { Fix } from '@/domain/recording/types';
 import { TEST_START_TIME } from '../fakes/core/clock';
 import { createPoints, type Offset } from './geo';
 
 export const TEST_SPEED_MPS = 3;
+const NOISE_SIGMA_M = 3;
+const NOISE_CORRELATION = 0.95;
 
 /** A position to run to, or a time to stand at the previous position. */
 export type PathStep = Offset | { standS: number };
@@ -13,6 +15,8 @@ export interface FixOptions {
   speedMps?: number;
   startTime?: number;
   origin?: Coordinate;
+  /** Adds reproducible GPS noise. */
+  noiseSeed?: number;
 }
 
 export function createFix(offset: Offset, overrides: Partial<Fix> = {}): Fix {
@@ -27,9 +31,37 @@ function sampleLine(points: Coordinate[], spacingM: number): Coordinate[] {
   );
 }
 
-/** Returns one exact fix per second of a runner who follows `path`. */
+/** GPS error drifts instead of scattering, so the noise of consecutive positions is correlated. */
+function addNoise(positions: Coordinate[], seed: number): Coordinate[] {
+  const getRandom = createRandom(seed);
+  const stepSigmaM = NOISE_SIGMA_M * Math.sqrt(1 - NOISE_CORRELATION ** 2);
+  let eastM = 0;
+  let northM = 0;
+  return positions.map((position) => {
+    // The Box-Muller transform.
+    const radiusM = stepSigmaM * Math.sqrt(-2 * Math.log(1 - getRandom()));
+    const angle = 2 * Math.PI * getRandom();
+    eastM = NOISE_CORRELATION * eastM + radiusM * Math.cos(angle);
+    northM = NOISE_CORRELATION * northM + radiusM * Math.sin(angle);
+    return offsetCoordinate(position, eastM, northM);
+  });
+}
+
+/** Displaces a stretch of `fixes`, as a reflected signal does. */
+export function shiftFixes(
+  fixes: Fix[],
+  { eastM, startS, durationS }: Record<'eastM' | 'startS' | 'durationS', number>,
+) {
+  return fixes.map((fix, elapsedS) =>
+    elapsedS >= startS && elapsedS < startS + durationS
+      ? { ...fix, ...offsetCoordinate(fix, eastM, 0) }
+      : fix,
+  );
+}
+
+/** Returns one fix per second of a runner who follows `path`. */
 export function createFixes(path: readonly PathStep[], options: FixOptions = {}): Fix[] {
-  const { speedMps = TEST_SPEED_MPS, startTime = TEST_START_TIME, origin } = options;
+  const { speedMps = TEST_SPEED_MPS, startTime = TEST_START_TIME, origin, noiseSeed } = options;
   let positions: Coordinate[] = [];
   let line: Coordinate[] = [];
   for (const step of [...path, { standS: 1 }]) {
@@ -41,6 +73,7 @@ export function createFixes(path: readonly PathStep[], options: FixOptions = {})
       line.push(...createPoints([step], origin));
     }
   }
+  if (noiseSeed !== undefined) positions = addNoise(positions, noiseSeed);
   return positions.map(({ lat, lon }, index) => ({
     lat,
     lon,

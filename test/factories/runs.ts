@@ -1,8 +1,18 @@
 import type { Run, Trace } from '@/domain/recording/types';
+import type { Workout } from '@/domain/workout/types';
 import { TEST_START_TIME } from '../fakes/core/clock';
 import { createFixes, type FixOptions, type PathStep } from './fixes';
 
 const DAY_MS = 86_400_000;
+
+export const SHORT_WORKOUT: Workout = {
+  type: 'tempo',
+  steps: [
+    { kind: 'warm_up', name: 'Warm-up', durationS: 120, hrZone: 2, minBpm: 110, maxBpm: 130 },
+    { kind: 'work', name: 'Tempo', durationS: 480, hrZone: 4, minBpm: 150, maxBpm: 170 },
+    { kind: 'cool_down', name: 'Cool-down', durationS: 90, hrZone: 2, minBpm: 110, maxBpm: 130 },
+  ],
+};
 
 let runCount = 0;
 
