@@ -1,6 +1,7 @@
 import { offsetCoordinate, type Coordinate } from '@/domain/geo/coordinate';
 import { getCoordinateAtDistance, getCumulativeDistances } from '@/domain/geo/line';
 import type { Fix } from '@/domain/recording/types';
+import { createRandom } from '../createRandom';
 import { TEST_START_TIME } from '../fakes/core/clock';
 import { createPoints, type Offset } from './geo';
 

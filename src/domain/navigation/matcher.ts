@@ -1,18 +1,18 @@
 import { findSegmentIndex } from '../geo/line';
 import { findMinimum } from './findMinimum';
-import { getAlignment, getMismatchM, LEAVE_DISTANCE_M, type Motion } from './motion';
+import { getAlignment, getMismatchM, JOIN_DISTANCE_M, LEAVE_DISTANCE_M, type Motion } from './motion';
 import { projectOntoSegment, type Projection, type RouteLine } from './routeLine';
 import { MAX_WINDING_FACTOR, startSearching, type FollowingMatch, type RouteMatch } from './routeMatch';
 import { searchRoute } from './routeSearch';
 
 /** After a longer step, as across a tunnel or a pause, the whole line is searched. */
 const MAX_STEP_M = 150;
-const WINDOW_AHEAD_M = 50;
+const WINDOW_AHEAD_M = 80;
 const WINDOW_BEHIND_M = 30;
 /** Each meter between a projection and the expected progress counts as this fraction of a meter of offset. */
 const JUMP_COST_FACTOR = 0.25;
 /** Below the cost of the opposite direction, so that the direction of travel decides at a turnaround. */
-const MAX_JUMP_COST_M = 20;
+const MAX_JUMP_COST_M = 12;
 const MAX_BACKTRACK_M = 20;
 
 /** Projects the runner onto the segments that one step from `progressM` can reach. */
@@ -26,8 +26,21 @@ function projectOntoWindow(line: RouteLine, progressM: number, { position, stepM
   return projections;
 }
 
+function hasMissedMovement({ stepM, estimatedStepM }: Motion): boolean {
+  return stepM > JOIN_DISTANCE_M && Math.max(stepM, estimatedStepM) > MAX_STEP_M;
+}
+
+function startSearchingAfterGap(match: FollowingMatch, { stepM, estimatedStepM }: Motion): RouteMatch {
+  return {
+    ...startSearching(match, 'off_line'),
+    // The search adds the step itself.
+    traveledM: Math.max(0, estimatedStepM - stepM),
+    alternative: { progressM: match.progressM + estimatedStepM, untilM: match.progressM },
+  };
+}
+
 function followRoute(line: RouteLine, match: FollowingMatch, motion: Motion): RouteMatch {
-  if (motion.stepM > MAX_STEP_M) return startSearching(match, 'off_line');
+  if (hasMissedMovement(motion)) return startSearchingAfterGap(match, motion);
   const projections = projectOntoWindow(line, match.progressM, motion).filter(
     ({ offsetM }) => offsetM <= LEAVE_DISTANCE_M,
   );

@@ -22,6 +22,8 @@ export interface Motion {
   headingDeg: number | null;
   /** The distance from the previous position. */
   stepM: number;
+  /** The distance that the runner's pace covers in the time since the previous position. */
+  estimatedStepM: number;
   timestamp: number;
   /** When the runner got to `position`: before `timestamp` when it was first held back as a spike. */
   reachedAt: number;

@@ -5,6 +5,8 @@ import type { Projection, RouteLine } from './routeLine';
 export const MAX_SILENT_JUMP_M = 100;
 /** The route between two positions can be this many times as long as the runner's way. */
 export const MAX_WINDING_FACTOR = 1.5;
+/** For this far after a change of section, the previous section is still a likely one. */
+const SECTION_MEMORY_M = 500;
 /** A route is a loop when its finish is this close to its start. */
 const MAX_LOOP_GAP_M = 100;
 const MAX_END_ZONE_M = 300;
@@ -12,8 +14,11 @@ const END_ZONE_FRACTION = 0.2;
 
 interface Progress {
   progressM: number;
-  /** The last change of section. A runner who took it by mistake is soon back near `fromM`. */
-  lastJump: { fromM: number; toM: number } | null;
+  /**
+   * Where else the runner may well be, until `progressM` passes `untilM`: on the section that they have
+   * just left, perhaps by mistake, or where their pace has taken them while the signal was lost.
+   */
+  alternative: { progressM: number; untilM: number } | null;
 }
 
 /** The runner moves along the expected section. */
@@ -38,6 +43,7 @@ export interface SearchingMatch extends Progress {
   /** `fork` means that the runner left the expected section but not the line. */
   cause: 'start' | 'off_line' | 'backtrack' | 'fork';
   traveledM: number;
+  hasStartedAtFinish: boolean;
   candidate: Candidate | null;
   alert: 'wrong_way' | 'wrong_turn' | null;
 }
@@ -45,15 +51,24 @@ export interface SearchingMatch extends Progress {
 export type RouteMatch = FollowingMatch | SearchingMatch;
 
 export function startSearching(
-  { progressM, lastJump }: Progress,
+  { progressM, alternative }: Progress,
   cause: SearchingMatch['cause'],
 ): SearchingMatch {
-  return { status: 'searching', progressM, lastJump, cause, traveledM: 0, candidate: null, alert: null };
+  return {
+    status: 'searching',
+    progressM,
+    alternative,
+    cause,
+    traveledM: 0,
+    hasStartedAtFinish: false,
+    candidate: null,
+    alert: null,
+  };
 }
 
 /** The match before the runner has joined the route. It prefers a section near `progressM`. */
 export function createInitialMatch(progressM = 0): SearchingMatch {
-  return startSearching({ progressM, lastJump: null }, 'start');
+  return startSearching({ progressM, alternative: null }, 'start');
 }
 
 /** Whether the distance traveled during the search explains a change to `progressM`. */
@@ -68,10 +83,10 @@ export function isSectionChange(match: SearchingMatch, progressM: number): boole
 }
 
 export function startFollowing(match: SearchingMatch, { progressM, offsetM }: Projection): FollowingMatch {
-  const lastJump = isSectionChange(match, progressM)
-    ? { fromM: match.progressM, toM: progressM }
-    : match.lastJump;
-  return { status: 'following', progressM, lastJump, furthestM: progressM, offsetM };
+  const alternative = isSectionChange(match, progressM)
+    ? { progressM: match.progressM, untilM: progressM + SECTION_MEMORY_M }
+    : match.alternative;
+  return { status: 'following', progressM, alternative, furthestM: progressM, offsetM };
 }
 
 export function isLoop({ points }: RouteLine): boolean {
@@ -86,7 +101,8 @@ export function isNearFinish(line: RouteLine, progressM: number): boolean {
   return isNearStart(line, line.lengthM - progressM);
 }
 
-/** On a loop, a runner who has hardly started and is on its last meters is on the way to its start. */
+/** A runner who has hardly started cannot be finishing a loop, or a route that they began at its finish. */
 export function isPrematureFinish(line: RouteLine, match: RouteMatch, progressM: number): boolean {
-  return isNearStart(line, match.progressM) && isNearFinish(line, progressM) && isLoop(line);
+  if (!isNearStart(line, match.progressM) || !isNearFinish(line, progressM)) return false;
+  return isLoop(line) || (match.status === 'searching' && match.hasStartedAtFinish);
 }

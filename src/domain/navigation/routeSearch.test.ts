@@ -1,5 +1,6 @@
 import {
   createLaps,
+  createSwitchbacks,
   createTestCourse,
   filterAlerts,
   filterEvents,
@@ -133,6 +134,8 @@ describe('running against the route', () => {
   it.each([
     ['after turning back', STRAIGHT_LINE, '0,0 0,600 0,300', 600],
     ['from its finish', STRAIGHT_LINE, '0,1500 0,1200', 0],
+    ['from the top of its switchbacks', createSwitchbacks(8, 120, 30), '119,135 0,120', 0],
+    ['all the way round a loop', LOOP, '0,0 700,0 700,700 0,700 0,0', 0],
     ['from the start of a loop', LOOP, '0,0 400,0', 0],
     ['into the loop of a lollipop', LOLLIPOP, '0,0 0,500 200,500 200,700', 500],
   ])('%s is announced once, within 60 m', (_case, route, path, onsetM) => {

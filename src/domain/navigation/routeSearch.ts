@@ -20,8 +20,6 @@ const SEARCH_RADIUS_M = 60;
 const MISMATCH_TOLERANCE_M = 15;
 /** A runner rejoins ahead more often than behind, so a meter behind counts as this many ahead. */
 const BACKWARD_JUMP_WEIGHT = 3;
-/** For this far after a change of section, the previous section is still a likely one. */
-const JUMP_MEMORY_M = 500;
 /** Travel along a section that establishes a direction. */
 const CONFIRMATION_M = 15;
 /** A runner who turns back often does so only briefly, as to find a path. */
@@ -39,13 +37,13 @@ function weighJumpM(fromM: number, toM: number): number {
 
 /** Selects the pass of the line that is nearest in progress, then its projection of lowest cost. */
 function selectProjection(
-  { progressM: currentM, lastJump }: SearchingMatch,
+  { progressM: currentM, alternative }: SearchingMatch,
   projections: Projection[],
   getCostM: (projection: Projection) => number,
 ): Projection {
-  const previousM = lastJump && currentM - lastJump.toM <= JUMP_MEMORY_M ? lastJump.fromM : currentM;
+  const alternativeM = alternative && currentM <= alternative.untilM ? alternative.progressM : currentM;
   const { progressM: passM } = findMinimum(projections, ({ progressM }) =>
-    Math.min(weighJumpM(currentM, progressM), weighJumpM(previousM, progressM)),
+    Math.min(weighJumpM(currentM, progressM), weighJumpM(alternativeM, progressM)),
   );
   const pass = projections.filter(({ progressM }) => Math.abs(progressM - passM) <= SEARCH_RADIUS_M);
   return findMinimum(pass, getCostM);
@@ -93,9 +91,15 @@ function moveCandidate(
     : candidate;
 }
 
-function isReturningToFork(line: RouteLine, match: SearchingMatch, motion: Motion): boolean {
-  const fork = getLinePoint(line, match.progressM);
-  return match.alert !== null && getAlignment(motion, getBearingDeg(motion.position, fork)) > 0;
+function isReturningToFork(
+  line: RouteLine,
+  match: SearchingMatch,
+  direction: number,
+  motion: Motion,
+): boolean {
+  // Whoever keeps going the wrong way round a loop also heads for the fork at times.
+  if (match.alert === null || (match.alert === 'wrong_way' && direction < 0)) return false;
+  return getAlignment(motion, getBearingDeg(motion.position, getLinePoint(line, match.progressM))) > 0;
 }
 
 /** Decides from the runner's travel along `section` whether to follow it or to raise an alert. */
@@ -111,7 +115,7 @@ function evaluateSection(
   if (evidenceM < (isTurnback ? TURNBACK_CONFIRMATION_M : CONFIRMATION_M)) return { ...match, candidate };
 
   const forkJumpM = match.cause === 'fork' ? Math.abs(section.progressM - match.progressM) : 0;
-  if (forkJumpM > MAX_SILENT_JUMP_M && isReturningToFork(line, match, motion)) {
+  if (forkJumpM > MAX_SILENT_JUMP_M && isReturningToFork(line, match, direction, motion)) {
     return { ...match, candidate: { ...candidate, evidenceM: 0 }, alert: 'wrong_turn' };
   }
   if (direction < 0) return { ...match, candidate, alert: 'wrong_way' };
@@ -121,15 +125,32 @@ function evaluateSection(
   return startFollowing(match, section);
 }
 
+/** Adds what one fix shows about the runner's way to `match`. */
+function extendSearch(
+  line: RouteLine,
+  match: SearchingMatch,
+  projections: Projection[],
+  motion: Motion,
+): SearchingMatch {
+  const onLineProjections = projections.filter(({ offsetM }) => offsetM <= LEAVE_DISTANCE_M);
+  const isOnLine = onLineProjections.length > 0;
+  const alert = isOnLine ? match.alert : null;
+  if (match.cause === 'start') {
+    // The way to the route is no evidence of progress along it, so `traveledM` stays 0.
+    const isAtFinish = onLineProjections.some(({ progressM }) => line.lengthM - progressM <= CONFIRMATION_M);
+    return { ...match, alert, hasStartedAtFinish: match.hasStartedAtFinish || isAtFinish };
+  }
+  return {
+    ...match,
+    alert,
+    cause: isOnLine ? match.cause : 'off_line',
+    traveledM: match.traveledM + motion.stepM,
+  };
+}
+
 export function searchRoute(line: RouteLine, previousMatch: SearchingMatch, motion: Motion): RouteMatch {
   const projections = findProjections(line, motion.position, SEARCH_RADIUS_M);
-  const isOnLine = projections.some(({ offsetM }) => offsetM <= LEAVE_DISTANCE_M);
-  const { cause, traveledM } = previousMatch;
-  // The way to the route is no evidence of progress along it.
-  const match: SearchingMatch =
-    cause === 'start'
-      ? previousMatch
-      : { ...previousMatch, cause: isOnLine ? cause : 'off_line', traveledM: traveledM + motion.stepM };
+  const match = extendSearch(line, previousMatch, projections, motion);
 
   const isJoinable = ({ progressM }: Projection): boolean => !isPrematureFinish(line, match, progressM);
   const expectedSection = findExpectedSection(match, projections.filter(isJoinable));
@@ -140,11 +161,10 @@ export function searchRoute(line: RouteLine, previousMatch: SearchingMatch, moti
     if (isParallel) return { ...match, candidate: null };
   }
 
-  // Leaving the start backwards along a loop's last meters is still the wrong way.
+  // The last meters cannot be joined yet, but running them backwards is still the wrong way.
   const sections = projections.filter(
     (projection) => isJoinable(projection) || getAlignment(motion, projection.bearingDeg) < 0,
   );
   const section = findCurrentSection(match, sections, motion);
-  if (section) return evaluateSection(line, match, section, motion);
-  return { ...match, candidate: null, alert: isOnLine ? match.alert : null };
+  return section ? evaluateSection(line, match, section, motion) : { ...match, candidate: null };
 }

@@ -10,6 +10,8 @@ const STOP_WINDOW_S = 40;
 export const MIN_MOVING_SPEED_MPS = 12 / STOP_WINDOW_S;
 /** A stop can last long enough for rare, larger drift, so it ends only at this distance. */
 const STOP_RADIUS_M = 20;
+/** About the time that the slowest movement takes to cross that radius. */
+const MAX_DEPARTURE_MS = 60_000;
 /** The remainder of a segment, shorter than a step, counts only at a speed that drift does not reach. */
 const MIN_REMAINDER_SPEED_MPS = 1.5;
 const SPEED_SMOOTHING_S = 12;
@@ -86,7 +88,7 @@ function recordWhileStopped(
 
   // The inner half of the radius took about as long as the outer half. Repeating the anchor at the
   // time of departure puts the stop into the trace.
-  const departureAgeMs = Math.min(2 * (point.t - centeredAt), STOP_WINDOW_S * 1000);
+  const departureAgeMs = Math.min(2 * (point.t - centeredAt), MAX_DEPARTURE_MS, point.t - anchor.t - 1);
   const departure = { ...anchor, t: point.t - departureAgeMs, hr: point.hr };
   return { recorder: addStep(state, departure, point), points: [departure, point] };
 }

@@ -1,4 +1,5 @@
 import {
+  createLaps,
   createTestCourse,
   filterEvents,
   listTexts,
@@ -20,6 +21,13 @@ describe('a tunnel', () => {
 
   it('counts towards the distance and the moving time', () => {
     expect(replayFixes(course, fixes)).toMatchObject({ distanceM: expect.closeTo(900), movingTimeS: 300 });
+  });
+
+  it('that hides most of a lap ends on the lap that the pace implies', () => {
+    const laps = createLaps(5);
+    const lapFixes = createFixes(laps).filter((_, elapsedS) => elapsedS < 300 || elapsedS >= 420);
+
+    expect(replayFixes(createTestCourse(laps), lapFixes).progressesM[300]).toBeCloseTo(1260, 0);
   });
 
   it('ends with the progress of the first fix after it', () => {

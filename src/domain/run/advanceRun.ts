@@ -16,11 +16,15 @@ export function createTracePoint({ lat, lon, ele, timestamp }: Fix, hr: number |
   return { lat, lon, ele, t: Math.round(timestamp), hr };
 }
 
-function createMotion(previous: Motion | null, fix: Fix, recorder: RecorderState, reachedAt: number): Motion {
+/** `recorder` includes `fix`; `state` does not yet. */
+function createMotion(state: RunState, fix: Fix, recorder: RecorderState, reachedAt: number): Motion {
+  const previous = state.navigation.motion;
+  const elapsedS = previous ? (fix.timestamp - previous.timestamp) / 1000 : 0;
   return {
     position: fix,
     headingDeg: recorder.smoothedSpeedMps === null ? null : recorder.headingDeg,
     stepM: previous ? getDistanceM(previous.position, fix) : 0,
+    estimatedStepM: (state.recorder.smoothedSpeedMps ?? 0) * elapsedS,
     timestamp: fix.timestamp,
     reachedAt,
   };
@@ -37,7 +41,7 @@ function applyFix(state: RunState, fix: Fix, jumpedAt: number | null, context: R
   if (context.course === null)
     return { state: { ...state, recorder, splitTimes }, events: splitEvents, points };
 
-  const motion = createMotion(state.navigation.motion, fix, recorder, jumpedAt ?? fix.timestamp);
+  const motion = createMotion(state, fix, recorder, jumpedAt ?? fix.timestamp);
   const { navigation, events } = advanceNavigation(state.navigation, context.course, motion);
   return {
     state: { ...state, recorder, splitTimes, navigation },

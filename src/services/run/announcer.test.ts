@@ -3,7 +3,7 @@ import { createTestBookmark, createTestRoute } from '@test/factories/routes';
 import { SHORT_WORKOUT } from '@test/factories/runs';
 import { openTestServices } from '@test/openTestServices';
 import { flushPromises } from '@test/waitUntil';
-import { createAnnouncer } from './announcer';
+import { createAnnouncer, type Announcer } from './announcer';
 
 const [rightTurn, leftTurn] = createTestRoute().turns;
 const TURN: RunEvent = { type: 'turn', turn: rightTurn, distanceM: 20, chainedTurn: null };
@@ -13,12 +13,15 @@ const SPLIT_TEXT = '2 kilometres. Split time 5 minutes';
 const STEP: RunEvent = { type: 'workout_step', step: SHORT_WORKOUT.steps[1] };
 const STEP_TEXT = 'Tempo. 8 minutes in zone 4';
 
+let announcer: Announcer;
+
+afterEach(() => announcer.stopSpeech());
+
 async function openAnnouncer() {
   const { services, fakes } = await openTestServices();
-  const announcer = createAnnouncer(services, services.audio.cues, () => false);
+  announcer = createAnnouncer(services, services.audio.cues, () => false);
   fakes.speech.behavior = 'manual';
   return {
-    announcer,
     fakes,
     async announceEvents(...events: RunEvent[]) {
       announcer.announceEvents(events);
@@ -99,7 +102,7 @@ it('keeps only the latest waiting announcement of a topic', async () => {
 });
 
 it('drops the waiting announcements when it is stopped', async () => {
-  const { announcer, fakes, announceEvents, finishSpeech } = await openAnnouncer();
+  const { fakes, announceEvents, finishSpeech } = await openAnnouncer();
   await announceEvents(TURN, SPLIT);
 
   announcer.stopSpeech();
