@@ -60,9 +60,29 @@ export function shiftFixes(
   );
 }
 
+function convertToFixes(
+  positions: Coordinate[],
+  { startTime = TEST_START_TIME, noiseSeed }: FixOptions,
+): Fix[] {
+  return (noiseSeed === undefined ? positions : addNoise(positions, noiseSeed)).map(
+    ({ lat, lon }, index) => ({
+      lat,
+      lon,
+      ele: null,
+      timestamp: startTime + index * 1000,
+      accuracyM: 5,
+    }),
+  );
+}
+
+/** Returns one fix per second of a runner who follows `points`. */
+export function createFixesAlongLine(points: Coordinate[], options: FixOptions = {}): Fix[] {
+  return convertToFixes(sampleLine(points, options.speedMps ?? TEST_SPEED_MPS), options);
+}
+
 /** Returns one fix per second of a runner who follows `path`. */
 export function createFixes(path: readonly PathStep[], options: FixOptions = {}): Fix[] {
-  const { speedMps = TEST_SPEED_MPS, startTime = TEST_START_TIME, origin, noiseSeed } = options;
+  const { speedMps = TEST_SPEED_MPS, origin } = options;
   let positions: Coordinate[] = [];
   let line: Coordinate[] = [];
   for (const step of [...path, { standS: 1 }]) {
@@ -74,12 +94,5 @@ export function createFixes(path: readonly PathStep[], options: FixOptions = {})
       line.push(...createPoints([step], origin));
     }
   }
-  if (noiseSeed !== undefined) positions = addNoise(positions, noiseSeed);
-  return positions.map(({ lat, lon }, index) => ({
-    lat,
-    lon,
-    ele: null,
-    timestamp: startTime + index * 1000,
-    accuracyM: 5,
-  }));
+  return convertToFixes(positions, options);
 }

@@ -18,18 +18,21 @@ import {
 const SEARCH_RADIUS_M = 60;
 /** Sections whose mismatch differs by less than the GPS error fit equally well. */
 const MISMATCH_TOLERANCE_M = 15;
+const SAME_PATH_TOLERANCE_M = 6;
 /** A runner rejoins ahead more often than behind, so a meter behind counts as this many ahead. */
 const BACKWARD_JUMP_WEIGHT = 3;
 /** Travel along a section that establishes a direction. */
 const CONFIRMATION_M = 15;
 /** A runner who turns back often does so only briefly, as to find a path. */
 const TURNBACK_CONFIRMATION_M = 30;
-/** For this far, a runner may keep beside the expected section without being matched to another one. */
+/** For this far, a runner may keep beside the expected section without being matched to an opposite one. */
 const MAX_PARALLEL_M = 200;
 /** Up to this size, a skipped part is not worth turning back for. */
 const MAX_SHORTCUT_M = 300;
 /** A runner who continues this far after "Wrong turn" has chosen the other section. */
 const WRONG_TURN_ACCEPTANCE_M = 100;
+/** Within 45°. */
+const MIN_RETURN_ALIGNMENT = Math.SQRT1_2;
 
 function weighJumpM(fromM: number, toM: number): number {
   return Math.max(toM - fromM, BACKWARD_JUMP_WEIGHT * (fromM - toM));
@@ -62,12 +65,22 @@ function isRunningParallel(match: SearchingMatch, section: Projection, motion: M
   return hasJustLeft && section.progressM > match.progressM && getAlignment(motion, section.bearingDeg) > 0;
 }
 
+/** Against the route, the neighboring leg of each sharp bend fits the direction, so position must decide. */
+function getMaxSectionOffsetM(match: SearchingMatch, projections: Projection[]): number {
+  if (match.alert !== 'wrong_way' && !match.hasStartedAtFinish) return JOIN_DISTANCE_M;
+  return projections.reduce(
+    (maxM, { offsetM }) => Math.min(maxM, offsetM + SAME_PATH_TOLERANCE_M),
+    JOIN_DISTANCE_M,
+  );
+}
+
 function findCurrentSection(
   match: SearchingMatch,
   projections: Projection[],
   motion: Motion,
 ): Projection | null {
-  const nearProjections = projections.filter(({ offsetM }) => offsetM <= JOIN_DISTANCE_M);
+  const maxOffsetM = getMaxSectionOffsetM(match, projections);
+  const nearProjections = projections.filter(({ offsetM }) => offsetM <= maxOffsetM);
   if (nearProjections.length === 0) return null;
   const getCostM = (projection: Projection): number => getMismatchM(motion, projection);
   const maxCostM = getCostM(findMinimum(nearProjections, getCostM)) + MISMATCH_TOLERANCE_M;
@@ -99,7 +112,9 @@ function isReturningToFork(
 ): boolean {
   // Whoever keeps going the wrong way round a loop also heads for the fork at times.
   if (match.alert === null || (match.alert === 'wrong_way' && direction < 0)) return false;
-  return getAlignment(motion, getBearingDeg(motion.position, getLinePoint(line, match.progressM))) > 0;
+  const alignment = getAlignment(motion, getBearingDeg(motion.position, getLinePoint(line, match.progressM)));
+  // Turning back after "Wrong turn" is evidence in itself.
+  return alignment > (direction < 0 ? 0 : MIN_RETURN_ALIGNMENT);
 }
 
 /** Decides from the runner's travel along `section` whether to follow it or to raise an alert. */
@@ -154,17 +169,16 @@ export function searchRoute(line: RouteLine, previousMatch: SearchingMatch, moti
 
   const isJoinable = ({ progressM }: Projection): boolean => !isPrematureFinish(line, match, progressM);
   const expectedSection = findExpectedSection(match, projections.filter(isJoinable));
-  if (expectedSection) {
-    const isParallel = isRunningParallel(match, expectedSection, motion);
-    const isReached = expectedSection.offsetM <= LEAVE_DISTANCE_M;
-    if (isReached && (isParallel || match.candidate === null)) return startFollowing(match, expectedSection);
-    if (isParallel) return { ...match, candidate: null };
-  }
+  const isParallel = expectedSection !== null && isRunningParallel(match, expectedSection, motion);
+  const isReached = expectedSection !== null && expectedSection.offsetM <= LEAVE_DISTANCE_M;
+  if (isReached && (isParallel || match.candidate === null)) return startFollowing(match, expectedSection);
 
   // The last meters cannot be joined yet, but running them backwards is still the wrong way.
   const sections = projections.filter(
     (projection) => isJoinable(projection) || getAlignment(motion, projection.bearingDeg) < 0,
   );
   const section = findCurrentSection(match, sections, motion);
-  return section ? evaluateSection(line, match, section, motion) : { ...match, candidate: null };
+  if (!section || (isParallel && getAlignment(motion, section.bearingDeg) < 0))
+    return { ...match, candidate: null };
+  return evaluateSection(line, match, section, motion);
 }
