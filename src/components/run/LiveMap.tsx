@@ -44,6 +44,8 @@ export const LiveMap = memo(function LiveMap({ run }: { run: RunSnapshot }): Rea
   const bookmarks = useLiveBookmarks(run);
   const [orientation, setOrientation] = usePreference('mapOrientation');
   const isHeadingUp = orientation === 'heading_up';
+  // Away from the route, the distance would be wrong and the chip could cover the way back.
+  const nextBookmark = run.guidance.type === 'turn' ? progress?.nextBookmark : null;
 
   if (!route && !position) {
     return (
@@ -62,7 +64,7 @@ export const LiveMap = memo(function LiveMap({ run }: { run: RunSnapshot }): Rea
         markers={route ? createEndpointMarkers(route.points) : undefined}
         bookmarks={bookmarks}
         position={position && { lat: position.lat, lon: position.lon, headingDeg }}
-        badge={progress?.nextBookmark && <NextBookmarkChip {...progress.nextBookmark} />}
+        badge={nextBookmark && <NextBookmarkChip {...nextBookmark} />}
         controls={
           <MapButton
             icon={isHeadingUp ? { material: 'navigation' } : 'compass'}
