@@ -31,16 +31,16 @@ export function createFrame(camera: MapCamera, size: MapSize): MapFrame {
   };
 }
 
-/** True when `center` is too far from `origin` for what was drawn around `origin`. */
-export function hasDrifted(origin: Point & { zoom: number }, center: Point): boolean {
+/** Returns how far `center` is from `origin` along either axis, in pixels at the zoom of `origin`. */
+export function getDriftPx(origin: Point & { zoom: number }, center: Point): number {
   'worklet';
   const drift = Math.max(Math.abs(wrapWorldDelta(center.x - origin.x)), Math.abs(center.y - origin.y));
-  return drift * getWorldSizePx(origin.zoom) > MAX_DRIFT_PX;
+  return drift * getWorldSizePx(origin.zoom);
 }
 
 export function canReuseFrame(frame: MapFrame, nextFrame: MapFrame): boolean {
   const isLargeEnough = frame.width >= nextFrame.width && frame.height >= nextFrame.height;
-  return isLargeEnough && frame.zoom === nextFrame.zoom && !hasDrifted(frame, nextFrame);
+  return isLargeEnough && frame.zoom === nextFrame.zoom && getDriftPx(frame, nextFrame) <= MAX_DRIFT_PX;
 }
 
 export function getFrameBounds(frame: MapFrame): Bounds {

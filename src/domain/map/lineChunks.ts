@@ -16,7 +16,7 @@ import {
 import { clipLine, type Box } from './clipLine';
 import type { MapFrame } from './frame';
 
-const SEGMENTS_PER_CHUNK = 512;
+const SEGMENTS_PER_CHUNK = 256;
 /** At the next whole zoom, so the error on screen is smaller. */
 const TOLERANCE_PX = 0.8;
 

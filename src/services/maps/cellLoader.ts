@@ -7,8 +7,7 @@ import { splitIntoChunks } from '@/utils/array';
 
 /** Holds the widest view of detail cells and a long snap at once: about 20 MB in a dense city. */
 const MAX_CACHED_CELL_COUNT = 400;
-/** The browser build of expo-sqlite returns corrupt blobs for every row after the first. */
-const CELLS_PER_QUERY = 1;
+const CELLS_PER_QUERY = 100;
 
 export interface CellLoader {
   /** Returns the cells of every offline map that reach into `bounds`. Overlapping maps repeat a way. */

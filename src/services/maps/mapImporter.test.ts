@@ -2,7 +2,6 @@ import { createPoints, TEST_ORIGIN } from '@test/factories/geo';
 import { createMapFile } from '@test/factories/mapFile';
 import type { Fakes } from '@test/fakes';
 import { openTestServices } from '@test/openTestServices';
-import { waitUntil } from '@test/waitUntil';
 import { BYTES_PER_MB } from '@/utils/units';
 import { encodeExtract } from '../../../scripts/osm/encodeExtract';
 
@@ -133,7 +132,7 @@ describe('importMap', () => {
     fakes.sqlConnection.failurePattern = /(update|delete from) "offline_maps"/;
     await services.maps.importMap(createMapFile(EXTRACT));
     fakes.sqlConnection.failurePattern = null;
-    await waitUntil(async () => (await countStoredRows(fakes)) !== 0);
+    expect(await countStoredRows(fakes)).toBeGreaterThan(0);
 
     await openTestServices(fakes);
 

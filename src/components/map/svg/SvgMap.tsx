@@ -43,7 +43,7 @@ export function SvgMap(props: SvgMapProps): ReactNode {
   });
 
   return (
-    <View className="absolute inset-0 bg-map-background">
+    <View testID="svg-map" className="absolute inset-0 bg-map-background">
       <GestureDetector gesture={cameraGesture} touchAction={props.isPanEnabled ? 'none' : 'pan-y'}>
         <View collapsable={false} style={size}>
           <GestureDetector gesture={tap}>

@@ -1,5 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -64,10 +63,16 @@ function InteractiveMarker({
   const point = useSharedValue<Point>({ x, y });
   const isDragging = useSharedValue(false);
   const lastTouch = useSharedValue<Point>({ x: 0, y: 0 });
-  useLayoutEffect(() => point.set({ x, y }), [point, x, y]);
+  // Each drop resets `point`, because the screen may leave the marker where it was.
+  const [dropCount, setDropCount] = useState(0);
+  useLayoutEffect(() => point.set({ x, y }), [point, x, y, dropCount]);
 
   const reportPress = (): void => onMarkerPress?.(marker.id);
-  const reportDragEnd = (endPoint: Point): void => onMarkerDragEnd?.(marker.id, unprojectPoint(endPoint));
+
+  function reportDragEnd(endPoint: Point): void {
+    onMarkerDragEnd?.(marker.id, unprojectPoint(endPoint));
+    setDropCount((count) => count + 1);
+  }
 
   const tap = useTapGesture({
     runOnJS: true,
