@@ -17,7 +17,7 @@ test('acceptance 8: a saved run is celebrated with tips and becomes a post-run m
   devPanel,
 }) => {
   await startFreeRun(app);
-  await runDistance(app, devPanel, 1);
+  await runDistance(app, devPanel, 0.5);
   await endRun(app);
   await expect(app.getText('First run done!')).toBeVisible();
   const tips = app.root.getByRole('list', { name: 'Recover well' }).getByRole('listitem');

@@ -26,11 +26,16 @@ test('coach with six weeks of training', async ({ app, devPanel, captureScreen }
   await expect(app.getText('Plan for the day')).toBeVisible();
   await captureScreen('coach-past-message');
   await app.pressButton('See current');
+  await expect(app.getText("Today's plan")).toBeVisible();
+});
 
+test('coach from Start to the post-run message', async ({ app, devPanel, captureScreen }) => {
+  await app.launch('demo');
+  await app.openTab('Coach');
   await app.pressButton('Start');
   await captureScreen('coach-start');
   await app.pressButton('Start free run');
-  await runDistance(app, devPanel, 4);
+  await runDistance(app, devPanel, 2);
   await endRun(app);
   await expect(app.getText('Recover well')).toBeVisible();
   await captureScreen('coach-celebration');

@@ -29,13 +29,13 @@ it('presents 75 as the best score', async () => {
 it('shows an input with its value, date and contribution', async () => {
   await renderCoach();
 
-  expect(await screen.findByRole('button', { name: 'HRV: +15, 66 ms, Today · avg 60' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'HRV: 66 ms, Today · avg 60, +15 points' })).toBeVisible();
 });
 
 it('lists a missing input as missing', async () => {
   await renderCoach(createSamples({ hrv_sdnn: 66 }));
 
-  expect(await screen.findByRole('button', { name: /^Sleep: 0, Missing/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Sleep: Missing/ })).toBeVisible();
 });
 
 it('shows the plan on Retry after it could not be stored', async () => {

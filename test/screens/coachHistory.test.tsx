@@ -22,7 +22,7 @@ it("dates a past message and says that it is not today's", async () => {
 it('shows the inputs of a past message as they were', async () => {
   await openYesterdaysMessage();
 
-  expect(await screen.findByRole('button', { name: /^HRV: \+15, 66 ms, Yesterday/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^HRV: 66 ms, Yesterday/ })).toBeVisible();
 });
 
 it('explains an unknown message', async () => {

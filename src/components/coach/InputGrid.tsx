@@ -21,10 +21,10 @@ function getContributionTone(contribution: number): Tone {
 
 function InputCard({ label, trend, value, detail, contribution }: InputDescription): ReactNode {
   const valueText = value ?? 'Missing';
-  const pointsText = contribution === null ? '' : `${formatSignedInteger(contribution)}, `;
+  const pointsText = contribution === null ? '' : `, ${formatSignedInteger(contribution)} points`;
   return (
     <PressableCard
-      aria-label={`${label}: ${pointsText}${valueText}, ${detail}`}
+      aria-label={`${label}: ${valueText}, ${detail}${pointsText}`}
       onPress={() => router.push(`/coach/trend/${trend}`)}
       isPadded={false}
       containerClassName="flex-1"

@@ -38,10 +38,15 @@ function describeBaseline({ date, baseline }: ComparedValue, baselineName: strin
   return `${formatRelativeDay(date, today)} · ${comparison}`;
 }
 
+function describeNight(wakeDate: DayKey, today: DayKey): string {
+  return wakeDate === today ? 'Last night' : formatRelativeDay(wakeDate, today);
+}
+
 function describeDurationScale(vo2Max: DatedValue, today: DayKey): string {
   const percent = Math.round((getDurationScale(vo2Max) - 1) * 100);
   const day = formatRelativeDay(vo2Max.date, today);
-  return `${day} · time ${percent === 0 ? '±0' : formatSignedInteger(percent)}%`;
+  if (percent === 0) return `${day} · usual length`;
+  return `${day} · runs ${Math.abs(percent)}% ${percent > 0 ? 'longer' : 'shorter'}`;
 }
 
 function describeLastRun(endedAt: number | null, today: DayKey, textWithoutRun: string): string {
@@ -95,8 +100,4 @@ export function describeInputs(inputs: CoachInputs, today: DayKey): InputDescrip
       contribution: null,
     },
   ];
-}
-
-function describeNight(wakeDate: DayKey, today: DayKey): string {
-  return wakeDate === today ? 'Last night' : formatRelativeDay(wakeDate, today);
 }

@@ -22,8 +22,8 @@ const CONCLUSIONS: Record<Plan, string[]> = {
   ],
   tempo: [
     "With the week's long run done, there is room to push.",
-    "You've already run long in the last seven days, so today is for pace.",
-    "You're ready for quality work, and your long run is already done.",
+    'Your long run is done, so today is for pace.',
+    "With your long run behind you, it's time for quality.",
   ],
   intervals: [
     'Readiness gets no higher than this, so spend it on speed.',

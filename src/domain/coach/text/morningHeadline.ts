@@ -15,7 +15,7 @@ const PLAN_HEADLINES: Record<Plan, string[]> = {
     'Ready for a strong, steady effort',
     'A good day to push the pace',
     'Time to find your rhythm',
-    'You have a tempo run in you',
+    'Ready to pick up the pace',
   ],
   intervals: [
     'Fresh legs, fast day',

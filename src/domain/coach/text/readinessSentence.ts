@@ -22,7 +22,7 @@ export function describeReadiness(readiness: Readiness): string | null {
   if (readiness.readinessScore >= BAND_MIN_SCORES.steady) {
     const sentence = `${capitalizeText(joinFactors(bonuses, 'clause'))}.`;
     if (penalties.length === 0) return sentence;
-    const verb = selectVariant(readiness.dayKey, ['outweighs', 'more than makes up for']);
+    const verb = selectVariant(readiness.dayKey, ['outweighs', 'makes up for']);
     return `${sentence} That ${verb} ${joinFactors(penalties, 'nounPhrase')}.`;
   }
   const limits = joinFactors(penalties.length > 0 ? penalties : factors, 'clause');

@@ -51,7 +51,7 @@ function adviseOnFood(run: FinishedRun): string | null {
   if (run.movingTimeS >= REFUEL_DURATION_S || run.sessionType !== 'easy') {
     return selectRunVariant(run, [
       'Refuel within the hour with some carbohydrate and protein.',
-      'Eat within the hour. A sandwich, or yoghurt and a banana, is ideal.',
+      'Eat within the hour. Yoghurt and a banana will do nicely.',
     ]);
   }
   const hour = new Date(run.endedAt).getHours();
@@ -71,7 +71,7 @@ function adviseOnMobility(run: FinishedRun): string | null {
 function adviseOnSleep(run: FinishedRun, { sleep }: CoachInputs): string {
   const hour = new Date(run.endedAt).getHours();
   if (hour >= LATE_EVENING_HOUR || hour < MORNING_START_HOUR) {
-    return 'A late run can keep you awake. Shower, dim the lights and wind down before bed.';
+    return 'A late run can keep you awake, so wind down before bed.';
   }
   if (sleep && sleep.value < FULL_SLEEP_MIN) {
     return `You ran on ${formatDuration(sleep.value * 60)} of sleep. Make tonight an early night.`;
