@@ -101,6 +101,7 @@ test('history', async ({ app, captureScreen }) => {
   await app.launch('demo');
   await app.openTab('Run');
   await expect(app.getText('GPS ready')).toBeVisible();
+  await expect(app.getText('© OpenStreetMap')).toBeVisible();
   await captureScreen('run-tab');
   await app.scrollToTop('This week');
   await captureScreen('run-tab-history');
@@ -110,9 +111,13 @@ test('history', async ({ app, captureScreen }) => {
     .first()
     .click();
   await expect(app.getText('Splits')).toBeVisible();
+  await expect(app.getText('© OpenStreetMap')).toBeVisible();
   await captureScreen('run-saved');
   await app.scrollToTop('Heart rate');
+  await app.root.getByRole('slider', { name: 'Heart rate chart' }).hover();
+  await app.page.mouse.down();
   await captureScreen('run-saved-splits');
+  await app.page.mouse.up();
   await app.pressButton('Back');
 
   await startFreeRun(app);

@@ -33,6 +33,22 @@ it('shows steps and cadence where the phone counted steps', async () => {
   expect(screen.getByLabelText('170 spm')).toBeOnTheScreen();
 });
 
+it('adds steps that the pedometer reports after the summary has opened', async () => {
+  const { services, fakes } = await startTestRun({ path: createNorthPath(360) });
+  let reportSteps = (_stepCount: number) => {};
+  jest
+    .spyOn(fakes.pedometer, 'getStepCount')
+    .mockReturnValue(new Promise((resolve) => (reportSteps = resolve)));
+  await renderApp(services, '/active-run');
+  await pressButton('End');
+  await pressButton('End run');
+  await screen.findByText('Run complete');
+
+  await act(() => reportSteps(340));
+
+  expect(await screen.findByLabelText('340 steps')).toBeOnTheScreen();
+});
+
 it('saves the run with the chosen session type and opens Coach', async () => {
   const { services } = await endTestRun();
   await renderApp(services, '/run-summary');

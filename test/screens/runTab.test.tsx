@@ -30,6 +30,21 @@ it('starts a free run', async () => {
   expect(await screen.findByRole('button', { name: 'Pause' })).toBeVisible();
 });
 
+it('shows no banner while a run is starting', async () => {
+  const { services, fakes } = await renderRunTab();
+  let finishStart = () => {};
+  jest
+    .spyOn(fakes.location, 'startTracking')
+    .mockReturnValue(new Promise((resolve) => (finishStart = resolve)));
+
+  await pressButton('Start free run');
+
+  expect(services.run.isRunInProgress()).toBe(true);
+  expect(screen.queryByRole('button', { name: /Return to the run/ })).toBeNull();
+  await act(() => finishStart());
+  await screen.findByRole('button', { name: 'Pause' });
+});
+
 it('reports that GPS is ready after an accurate fix', async () => {
   const { fakes } = await renderRunTab();
 

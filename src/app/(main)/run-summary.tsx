@@ -1,10 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { NoRunScreen } from '@/components/run/NoRunScreen';
 import { RunSummary } from '@/components/run/RunSummary';
-import { useServices } from '@/hooks/useServices';
+import { useEndedRun } from '@/hooks/run/useEndedRun';
 
 export default function RunSummaryScreen(): ReactNode {
-  // Held in state, so that the summary stays on screen while it closes after Save or Discard.
-  const [endedRun] = useState(useServices().run.getEndedRun);
+  const endedRun = useEndedRun();
   return endedRun ? <RunSummary {...endedRun} /> : <NoRunScreen />;
 }

@@ -52,7 +52,7 @@ function SplitRow({ name, pace, elevation, heartRate, speedFraction }: SplitRowP
       </AppText>
       <View className="flex-1">
         <View
-          className={`h-3 rounded ${speedFraction === 1 ? 'bg-accent' : 'bg-accent/40'}`}
+          className={`h-3 rounded ${speedFraction === 1 ? 'bg-accent' : 'bg-accent-edge'}`}
           style={{ width: `${(speedFraction ?? 0) * 100}%` }}
         />
       </View>

@@ -10,7 +10,7 @@ import { ElevationPanel } from './ElevationPanel';
 import { LiveMap } from './LiveMap';
 import { LiveMetrics } from './LiveMetrics';
 import { RunButtons } from './RunButtons';
-import { RunNotice } from './RunNotice';
+import { hasNotice, RunNotice } from './RunNotice';
 import { RunTopBar } from './RunTopBar';
 
 /** Below this height, cards and gaps shrink so that the map stays usable. */
@@ -23,6 +23,7 @@ export function ActiveRun({ run }: { run: RunSnapshot }): ReactNode {
   const [isProfileShown, setIsProfileShown] = useState(false);
   const elapsedS = useElapsedTime(run.timer);
   const isCompact = height < MIN_REGULAR_HEIGHT;
+  const hasRoomForPlayer = !isCompact || !hasNotice(run);
 
   return (
     <Screen>
@@ -41,7 +42,7 @@ export function ActiveRun({ run }: { run: RunSnapshot }): ReactNode {
             <LiveMap run={run} />
           )}
           <LiveMetrics run={run} elapsedS={elapsedS} isCompact={isCompact} />
-          <MiniPlayer showsPlaceholder={!isCompact} />
+          {hasRoomForPlayer && <MiniPlayer showsPlaceholder={!isCompact} />}
           <RunButtons isPaused={run.status === 'paused'} />
         </View>
       </View>

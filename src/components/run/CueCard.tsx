@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Tone } from '@/constants/theme';
 import { useLocationAccess } from '@/hooks/run/useLocationAccess';
 import { useRunControls } from '@/hooks/run/useRunControls';
 import { usePreference, useUnits } from '@/hooks/useSettings';
@@ -14,15 +15,53 @@ import { getCue, type Cue } from './cue';
 /** Longer texts are set one size smaller, to fit a 360-point screen. */
 const MAX_LARGE_TITLE_LENGTH = 12;
 const MAX_LARGE_DETAIL_LENGTH = 22;
+/** Ionicons are solid shapes, which look as heavy as an arrow at this fraction of its size. */
+const SOLID_ICON_SCALE = 0.65;
 
-function getTitleVariant({ title, isTitleNumeric, action }: Cue): TextVariant {
-  if (isTitleNumeric) return 'metricHero';
-  return action || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+function getDetailVariant({ detail, action, isTitleNumeric }: Cue, isCompact: boolean): TextVariant {
+  if (detail.length <= MAX_LARGE_DETAIL_LENGTH) return 'subheading';
+  return action || (isCompact && isTitleNumeric) ? 'label' : 'cardTitle';
 }
 
-function getDetailVariant({ detail, action }: Cue, isCompact: boolean): TextVariant {
-  if (detail.length <= MAX_LARGE_DETAIL_LENGTH) return 'subheading';
-  return action || isCompact ? 'label' : 'cardTitle';
+function CueIcon({
+  cue: { icon, iconRotationDeg = 0, variant },
+  size,
+}: {
+  cue: Cue;
+  size: number;
+}): ReactNode {
+  const iconSize = typeof icon === 'string' ? size * SOLID_ICON_SCALE : size;
+  return (
+    <View
+      className="items-center justify-center"
+      style={{ width: size, height: size, transform: [{ rotate: `${iconRotationDeg}deg` }] }}
+    >
+      <Icon name={icon} size={iconSize} tone={SURFACES[variant].contentTone} />
+    </View>
+  );
+}
+
+function CueTitle({ cue: { title, isTitleNumeric, action }, tone }: { cue: Cue; tone: Tone }): ReactNode {
+  if (!isTitleNumeric) {
+    const variant = action || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+    return (
+      <AppText variant={variant} tone={tone} numberOfLines={1} adjustsFontSizeToFit className="shrink">
+        {title}
+      </AppText>
+    );
+  }
+  // The smaller unit leaves room for the arrow of a chained turn.
+  const [value, unit] = title.split(' ');
+  return (
+    <View className="flex-row items-baseline gap-2">
+      <AppText variant="metricHero" tone={tone}>
+        {value}
+      </AppText>
+      <AppText variant="numberLarge" tone={tone}>
+        {unit}
+      </AppText>
+    </View>
+  );
 }
 
 function CueButton({ action }: Pick<Cue, 'action'>): ReactNode {
@@ -61,22 +100,10 @@ export function CueCard({ run, elapsedS, isCompact }: CueCardProps): ReactNode {
       isPadded={false}
       className={`flex-row items-center gap-3 pr-3 ${cue.action ? 'pl-5' : 'pl-3'} ${isCompact ? 'h-[108px]' : 'h-[132px]'}`}
     >
-      {!cue.action && (
-        <View style={{ transform: [{ rotate: `${cue.iconRotationDeg ?? 0}deg` }] }}>
-          <CueIcon cue={cue} size={isCompact ? 64 : 80} />
-        </View>
-      )}
+      {!cue.action && <CueIcon cue={cue} size={isCompact ? 64 : 80} />}
       <View accessible className="flex-1">
         <View className="flex-row items-center justify-between">
-          <AppText
-            variant={getTitleVariant(cue)}
-            tone={textTone}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="shrink"
-          >
-            {cue.title}
-          </AppText>
+          <CueTitle cue={cue} tone={textTone} />
           {cue.chainedIcon && (
             <View className="rounded-chip bg-on-fill/15 p-1">
               <Icon name={cue.chainedIcon} size={30} tone={iconTone} />
@@ -97,17 +124,5 @@ export function CueCard({ run, elapsedS, isCompact }: CueCardProps): ReactNode {
       </View>
       {cue.action && <CueButton action={cue.action} />}
     </Card>
-  );
-}
-
-/** Ionicons are solid shapes, which look as heavy as an arrow at this fraction of its size. */
-const SOLID_ICON_SCALE = 0.65;
-
-function CueIcon({ cue: { icon, variant }, size }: { cue: Cue; size: number }): ReactNode {
-  const iconSize = typeof icon === 'string' ? size * SOLID_ICON_SCALE : size;
-  return (
-    <View className="items-center justify-center" style={{ width: size, height: size }}>
-      <Icon name={icon} size={iconSize} tone={SURFACES[variant].contentTone} />
-    </View>
   );
 }

@@ -27,13 +27,14 @@ interface LiveMetricsProps {
 export function LiveMetrics({ run, elapsedS, isCompact }: LiveMetricsProps): ReactNode {
   const { heartRateBpm, progress, workout } = run;
   const units = useUnits();
+  const mainVariant = isCompact && workout ? 'numberLarge' : 'metric';
 
   return (
     <Card isPadded={false} className={`px-2 ${isCompact ? 'gap-0.5 pb-1.5 pt-1' : 'gap-2 pb-3 pt-2'}`}>
       {workout && <WorkoutStrip workout={workout} elapsedS={elapsedS} />}
       <View className="flex-row">
-        <Stat variant="metric" value={formatDistanceValue(run.distanceM, units, 2)} label={units} />
-        <Stat variant="metric" value={formatPace(run.speedMps, units)} label={`pace /${units}`} />
+        <Stat variant={mainVariant} value={formatDistanceValue(run.distanceM, units, 2)} label={units} />
+        <Stat variant={mainVariant} value={formatPace(run.speedMps, units)} label={`pace /${units}`} />
       </View>
       <View className="flex-row">
         <Stat value={formatTimer(elapsedS)} label="time" />

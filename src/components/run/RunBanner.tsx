@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActiveRun } from '@/hooks/run/useActiveRun';
@@ -25,7 +25,13 @@ const BANNER_STYLES = {
 /** Leads back to the run in progress. It sits above the other screens and takes over their top inset. */
 export function RunBanner(): ReactNode {
   const isOnRunScreen = RUN_SCREEN_PATHS.includes(usePathname());
-  const run = useActiveRun((snapshot) => (isOnRunScreen ? null : snapshot));
+  const runId = useActiveRun((snapshot) => snapshot?.id);
+  // A new run exists a moment before its screen opens, and the banner must not flash in between.
+  const [openedRunId, setOpenedRunId] = useState(runId);
+  if (isOnRunScreen && runId !== openedRunId) setOpenedRunId(runId);
+
+  const isShown = !isOnRunScreen && runId === openedRunId;
+  const run = useActiveRun((snapshot) => (isShown ? snapshot : null));
   return run && <BannerContent run={run} />;
 }
 

@@ -34,6 +34,10 @@ function BatteryNotice({ level }: { level: number }): ReactNode {
   );
 }
 
+export function hasNotice(run: RunSnapshot): boolean {
+  return run.lowBatteryLevel !== null || run.hasWriteFailed;
+}
+
 /** There is room for one notice. The battery warning comes first, because it can be dismissed. */
 export function RunNotice({ run }: { run: RunSnapshot }): ReactNode {
   if (run.lowBatteryLevel !== null) return <BatteryNotice level={run.lowBatteryLevel} />;

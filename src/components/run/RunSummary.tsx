@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, isValidElement, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isVeryShortRun } from '@/domain/history/runFigures';
 import type { Run, Trace } from '@/domain/recording/types';
@@ -70,10 +70,16 @@ function SummaryButtons({ run, saveRun }: { run: Run; saveRun: Action }): ReactN
 }
 
 /** Post-run mode. The run can be saved even when the coach's part fails to load. */
-export function RunSummary({ run: endedRun, trace }: { run: Run; trace: Trace }): ReactNode {
+export function RunSummary({ run, trace }: { run: Run; trace: Trace }): ReactNode {
   const { preview, setSessionType, saveRun } = usePostRun();
-  const run = preview.data?.run ?? endedRun;
   const advice = isVeryShortRun(run) ? undefined : preview.data;
+  const { refetch: reloadPreview } = preview;
+  const isPreviewOutdated = preview.isSuccess && preview.data.run.avgHr !== run.avgHr;
+
+  // A heart rate that arrives late from the health store can change the session type and the tips.
+  useEffect(() => {
+    if (isPreviewOutdated) void reloadPreview();
+  }, [isPreviewOutdated, reloadPreview]);
 
   return (
     <ScrollScreen footer={<SummaryButtons run={run} saveRun={saveRun} />}>
@@ -89,7 +95,7 @@ export function RunSummary({ run: endedRun, trace }: { run: Run; trace: Trace })
               <Notice
                 tone="warning"
                 message="Couldn't load your recovery tips. You can still save the run."
-                action={{ label: 'Retry', onPress: preview.refetch }}
+                action={{ label: 'Retry', onPress: reloadPreview }}
               />
             </View>
           )}
