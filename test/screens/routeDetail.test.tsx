@@ -61,6 +61,17 @@ it('says when a route has no elevation data', async () => {
   expect(screen.getByText('No elevation data')).toBeVisible();
 });
 
+it.each([
+  [[100, 320], 'Water, 0.4 km'],
+  [[-500, 0], 'Water, Off the route'],
+] as const)('shows a bookmark at %j as "%s"', async (offset, expectedName) => {
+  const [{ lat, lon }] = createPoints([offset]);
+
+  await renderRouteDetail({ waypoints: [createWaypoint({ lat, lon })] });
+
+  expect(await screen.findByRole('button', { name: expectedName })).toBeVisible();
+});
+
 it('edits the type and note of a bookmark', async () => {
   await renderRouteDetail({ waypoints: [createWaypoint({ note: 'Tap' })] });
   await pressButton(/^Water/);

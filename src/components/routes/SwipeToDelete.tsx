@@ -1,4 +1,4 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/ui/AppText';
@@ -25,17 +25,21 @@ export function SwipeToDelete({
   children,
 }: PropsWithChildren<{ onDelete: () => void }>): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       renderRightActions={renderDeleteHint}
       overshootFriction={8}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => {
         swipeableRef.current?.close();
         onDelete();
       }}
     >
-      {children}
+      {/* The row moves with the pointer, so releasing a swipe would also press it. */}
+      <View style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}>{children}</View>
     </ReanimatedSwipeable>
   );
 }

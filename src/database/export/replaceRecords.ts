@@ -2,6 +2,7 @@ import type { Trace } from '@/domain/recording/types';
 import type { RoutePoint } from '@/domain/routes/types';
 import type { Queries } from '../database';
 import { insertRows } from '../insertRows';
+import { insertBookmarks } from '../repositories/bookmarks';
 import { insertTrace } from '../repositories/traces';
 import { encodeRoutePoints } from '../routePointCodec';
 import { bookmarks } from '../schema/bookmarks';
@@ -45,7 +46,7 @@ export async function replaceRecords(
   await insertRows(queries, routes, records.routes);
   await insertRows(queries, turns, records.turns);
   await insertRows(queries, runs, records.runs);
-  await insertRows(queries, bookmarks, records.bookmarks);
+  await insertBookmarks(queries, records.bookmarks);
   await insertRows(queries, healthSamples, records.healthSamples);
   await insertRows(queries, coachMessages, records.coachMessages);
   await insertRows(queries, podcastFeeds, records.podcastFeeds);

@@ -1,8 +1,7 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { BookmarkDetails } from '@/domain/bookmarks/bookmarkDetails';
 import type { Bookmark } from '@/domain/bookmarks/types';
 import type { Queries } from '../database';
-import { insertRows } from '../insertRows';
 import { bookmarks } from '../schema/bookmarks';
 
 /** In the order of insertion, which for an imported route is the order of its file. */
@@ -22,8 +21,11 @@ export function listRunBookmarks(queries: Queries, runId: string): Promise<Bookm
   return listBookmarks(queries, eq(bookmarks.runId, runId));
 }
 
-export function insertBookmarks(queries: Queries, rows: readonly Bookmark[]): Promise<void> {
-  return insertRows(queries, bookmarks, rows);
+/** Binds `rows` as one JSON array: with a parameter for each value, 25,000 waypoints take seconds. */
+export async function insertBookmarks(queries: Queries, rows: readonly Bookmark[]): Promise<void> {
+  const fields = Object.keys(getTableColumns(bookmarks)).map((key) => sql`value ->> ${key}`);
+  const selection = sql`SELECT ${sql.join(fields, sql`, `)} FROM json_each(${JSON.stringify(rows)})`;
+  await queries.insert(bookmarks).select(selection);
 }
 
 export async function updateBookmark(queries: Queries, id: string, details: BookmarkDetails): Promise<void> {

@@ -9,10 +9,7 @@ const NOISE_LIMIT_M = 2 + 1e-6;
  * Averages each point's elevation over the points within 50 m along the line. A point without an
  * elevation stays null and does not count towards its neighbors' average.
  */
-export function smoothElevations(
-  points: readonly RoutePoint[],
-  distancesM: ArrayLike<number>,
-): (number | null)[] {
+function smoothElevations(points: readonly RoutePoint[], distancesM: ArrayLike<number>): (number | null)[] {
   let startIndex = 0;
   let endIndex = 0;
   let sumM = 0;

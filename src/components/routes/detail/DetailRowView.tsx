@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
-import { BookmarkRow } from '@/components/bookmarks/BookmarkRow';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Bookmark } from '@/domain/bookmarks/types';
 import type { Turn } from '@/domain/routes/types';
 import { formatCount } from '@/utils/formatCount';
 import { COLLAPSED_ROW_COUNT, type DetailRow, type SectionName } from './detailRows';
+import { RouteBookmarkRow } from './RouteBookmarkRow';
 import { SectionCardBottom, SectionCardRow, SectionCardTop } from './SectionCard';
 import { TurnRow } from './TurnRow';
 
 export interface DetailRowHandlers {
   onPressTurn: (turn: Turn) => void;
   onPressBookmark: (bookmark: Bookmark) => void;
+  locateBookmark: (bookmark: Bookmark) => number | null;
 }
 
 interface DetailRowViewProps extends DetailRowHandlers {
@@ -29,6 +30,7 @@ export function DetailRowView({
   onToggleSection,
   onPressTurn,
   onPressBookmark,
+  locateBookmark,
 }: DetailRowViewProps): ReactElement {
   switch (row.kind) {
     case 'top':
@@ -51,7 +53,11 @@ export function DetailRowView({
     case 'bookmark':
       return (
         <SectionCardRow>
-          <BookmarkRow bookmark={row.bookmark} onPress={() => onPressBookmark(row.bookmark)} />
+          <RouteBookmarkRow
+            bookmark={row.bookmark}
+            locateBookmark={locateBookmark}
+            onPress={() => onPressBookmark(row.bookmark)}
+          />
         </SectionCardRow>
       );
     case 'no_bookmarks':

@@ -4,6 +4,7 @@ import type { AppMapHandle } from '@/components/map/AppMap';
 import { Screen } from '@/components/ui/Screen';
 import type { Bookmark } from '@/domain/bookmarks/types';
 import { getCoordinateAtDistance, getCumulativeDistances } from '@/domain/geo/line';
+import { locateOnRoute } from '@/domain/routes/locateOnRoute';
 import type { Route, Turn } from '@/domain/routes/types';
 import { RouteDetailList } from './RouteDetailList';
 import { RouteMap } from './RouteMap';
@@ -24,6 +25,10 @@ export function RouteDetail({ route, bookmarks }: RouteDetailProps): ReactNode {
   const [editedBookmark, setEditedBookmark] = useState<Bookmark>();
   const distancesM = useMemo(() => getCumulativeDistances(points), [points]);
 
+  const locateBookmark = useCallback(
+    (bookmark: Bookmark) => locateOnRoute(points, distancesM, bookmark),
+    [points, distancesM],
+  );
   const showTurn = useCallback(
     (turn: Turn) => {
       setCursorM(turn.distanceM);
@@ -46,6 +51,7 @@ export function RouteDetail({ route, bookmarks }: RouteDetailProps): ReactNode {
         bookmarks={bookmarks}
         onScrub={setCursorM}
         onPressTurn={showTurn}
+        locateBookmark={locateBookmark}
         onPressBookmark={setEditedBookmark}
       />
       {editedBookmark && (

@@ -40,6 +40,7 @@ export const RouteDetailList = memo(function RouteDetailList({
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={({ item }) => <DetailRowView row={item} onToggleSection={toggleSection} {...rowHandlers} />}
+      ItemSeparatorComponent={null}
       ListHeaderComponent={<RouteOverview route={route} onScrub={onScrub} />}
       ListFooterComponent={
         <View className="mt-3">

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMap, type AppMapHandle } from '@/components/map/AppMap';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,6 +9,10 @@ import { createEndpointMarkers } from '@/domain/map/markers';
 import type { Route } from '@/domain/routes/types';
 import { useExportRoute } from '@/hooks/routes/useRouteActions';
 import { navigateBack } from '@/hooks/useBackNavigation';
+
+const BUTTON_ROW_HEIGHT = 48;
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
 interface RouteMapProps {
   route: Route;
@@ -36,12 +40,12 @@ export function RouteMap({ route, bookmarks, cursor, onPressBookmark, ref }: Rou
         lines={[{ id: 'route', kind: 'route', points }]}
         markers={[...createEndpointMarkers(points), ...cursorMarkers]}
         bookmarks={bookmarks}
-        padding={{ top }}
+        padding={{ top: top + BUTTON_ROW_HEIGHT }}
         onMarkerPress={onPressBookmark}
       />
       <View
         className="absolute inset-x-4 mt-1 flex-row justify-between"
-        style={{ top, pointerEvents: 'box-none' }}
+        style={[styles.passThrough, { top }]}
       >
         <IconButton icon="arrow-back" label="Back" onPress={navigateBack} />
         <IconButton
