@@ -18,6 +18,10 @@ class SimulatedSensor extends FakeHeartRateSensor {
     healthStore.setState({ bluetoothAccess });
     return bluetoothAccess;
   }
+
+  override async requestPowerOn(): Promise<void> {
+    healthStore.setState({ bluetoothAccess: 'granted' });
+  }
 }
 
 export function createSimulatedSensor(): FakeHeartRateSensor {

@@ -47,6 +47,8 @@ export interface HeartRateSensor {
   /** Shows no prompt. */
   getAccess(): Promise<BluetoothAccess>;
   requestAccess(): Promise<BluetoothAccess>;
+  /** Shows Android's dialog that switches Bluetooth on. iOS has none, so it opens the system settings. */
+  requestPowerOn(): Promise<void>;
   /** Calls `listener` when Bluetooth is switched on or off. */
   subscribeToAccessChanges(listener: () => void): Unsubscribe;
   /** Reports sensors in range, possibly repeatedly, until `stopScan`. */

@@ -16,7 +16,7 @@ export interface Notifications {
    * It does nothing on iOS, and while Android forbids the start: in the background or without location.
    */
   showRunStatus(status: NotificationContent & { isPaused: boolean }): Promise<void>;
-  /** Stops the foreground service and removes the run's notifications. */
+  /** Stops the foreground service and removes the run's notifications. Await `showRunStatus` first. */
   hideRunStatus(): Promise<void>;
   /** `offersSaverMode` adds the `enable_saver` action. */
   showBatteryWarning(warning: NotificationContent & { offersSaverMode: boolean }): Promise<void>;

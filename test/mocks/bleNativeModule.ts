@@ -15,6 +15,7 @@ function createNativeMethod(): jest.Mock {
 export const bleNativeModule = {
   state: 'on',
   start: createNativeMethod(),
+  enableBluetooth: createNativeMethod(),
   scan: createNativeMethod(),
   stopScan: createNativeMethod(),
   connect: createNativeMethod(),

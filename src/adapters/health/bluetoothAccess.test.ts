@@ -85,6 +85,14 @@ describe('on Android', () => {
     expect(await createBluetoothAccess().requestAccess()).toBe('denied');
   });
 
+  it('does not reject when the runner declines to switch Bluetooth on', async () => {
+    bleNativeModule.enableBluetooth.mockImplementationOnce((callback) => callback('User refused to enable'));
+
+    await createBluetoothAccess().requestPowerOn();
+
+    expect(bleNativeModule.enableBluetooth).toHaveBeenCalledTimes(1);
+  });
+
   it('reports unsupported when the manager cannot start', async () => {
     bleNativeModule.start.mockImplementationOnce((_options, callback) => callback('No bluetooth support'));
 

@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import BleManager, { BleState } from 'react-native-ble-manager';
 import type { BluetoothAccess, HeartRateSensor } from '@/ports/health';
@@ -41,7 +42,7 @@ function waitForKnownState(): Promise<BleState> {
 
 export function createBluetoothAccess(): Pick<
   HeartRateSensor,
-  'getAccess' | 'requestAccess' | 'subscribeToAccessChanges'
+  'getAccess' | 'requestAccess' | 'requestPowerOn' | 'subscribeToAccessChanges'
 > {
   let managerStart: Promise<void> | undefined;
 
@@ -60,6 +61,12 @@ export function createBluetoothAccess(): Pick<
       if (Platform.OS === 'android') await PermissionsAndroid.requestMultiple(listAndroidPermissions());
       await recordPrompt('bluetooth');
       return getAccess();
+    },
+
+    async requestPowerOn() {
+      // The library rejects when the runner declines the dialog, which is not a failure.
+      if (Platform.OS === 'android') await BleManager.enableBluetooth().catch(() => {});
+      else await openSettings();
     },
 
     subscribeToAccessChanges(listener) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { BackBar, Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { WatchInstructions } from '@/components/watch/WatchInstructions';
@@ -15,15 +15,18 @@ export default function WatchScreen(): ReactNode {
   return (
     <ScrollScreen topBar={<BackBar />}>
       <Header overline="Settings" title="Your watch" />
-      <AppText tone="secondary" className="px-1">
-        Choose where the coach sends your workouts.
-      </AppText>
       <WatchPicker value={watch} onChange={setWatch} />
-      {watch && (
+      {watch ? (
         <>
           <WatchInstructions watch={watch} />
           <Button label="Forget watch" variant="neutral" onPress={() => setWatch(null)} />
         </>
+      ) : (
+        <EmptyState
+          icon="watch"
+          title="Not paired"
+          message="Choose your watch to take the coach's workouts with you."
+        />
       )}
     </ScrollScreen>
   );

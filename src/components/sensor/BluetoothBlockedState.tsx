@@ -1,24 +1,26 @@
 import type { ReactNode } from 'react';
-import { useRequestBluetoothAccess } from '@/hooks/health/useBluetoothAccess';
-import { useServices } from '@/hooks/useServices';
+import { useResolveBluetoothAccess } from '@/hooks/health/useBluetoothAccess';
 import type { BluetoothAccess } from '@/ports/health';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 type BlockedAccess = Exclude<BluetoothAccess, 'granted'>;
 
-const TEXTS: Record<BlockedAccess, { title: string; message: string }> = {
+const TEXTS: Record<BlockedAccess, { title: string; message: string; actionLabel?: string }> = {
   undetermined: {
     title: 'Run with live heart rate',
     message: 'Pair a Bluetooth chest strap or armband to see your heart rate and zone as you run.',
+    actionLabel: 'Allow Bluetooth',
   },
   denied: {
     title: "Bluetooth isn't allowed",
     message: 'To find your sensor, allow Bluetooth or Nearby devices for Farstride in Settings.',
+    actionLabel: 'Open settings',
   },
   powered_off: {
     title: 'Bluetooth is off',
-    message: "Switch on Bluetooth in your phone's quick settings. Farstride then carries on by itself.",
+    message: 'Farstride needs Bluetooth to reach your sensor.',
+    actionLabel: 'Turn on Bluetooth',
   },
   unsupported: {
     title: 'No Bluetooth on this device',
@@ -27,18 +29,22 @@ const TEXTS: Record<BlockedAccess, { title: string; message: string }> = {
 };
 
 export function BluetoothBlockedState({ access }: { access: BlockedAccess }): ReactNode {
-  const { system } = useServices().adapters;
-  const requestAccess = useRequestBluetoothAccess();
+  const resolveAccess = useResolveBluetoothAccess(access);
+  const { title, message, actionLabel } = TEXTS[access];
   return (
-    <EmptyState icon="bluetooth" tone={access === 'undetermined' ? 'accent' : 'warning'} {...TEXTS[access]}>
-      {access === 'undetermined' && (
+    <EmptyState
+      icon="bluetooth"
+      tone={access === 'undetermined' ? 'accent' : 'warning'}
+      title={title}
+      message={message}
+    >
+      {actionLabel !== undefined && (
         <Button
-          label="Allow Bluetooth"
-          isLoading={requestAccess.isPending}
-          onPress={() => requestAccess.mutate()}
+          label={actionLabel}
+          isLoading={resolveAccess.isPending}
+          onPress={() => resolveAccess.mutate()}
         />
       )}
-      {access === 'denied' && <Button label="Open settings" onPress={() => void system.openSettings()} />}
     </EmptyState>
   );
 }

@@ -21,7 +21,7 @@ interface WatchPickerProps {
 export function WatchPicker({ value, onChange }: WatchPickerProps): ReactNode {
   const { supportedWatches } = useServices().adapters.watchLink;
   return (
-    <View role="radiogroup" aria-label="Your watch" className="gap-2">
+    <View role="radiogroup" aria-label="Your watch" className="mt-2 gap-2">
       {supportedWatches.map((watch) => {
         const isSelected = watch === value;
         return (

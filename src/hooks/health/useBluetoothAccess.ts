@@ -24,10 +24,13 @@ export function useBluetoothAccess(): UseQueryResult<BluetoothAccess> {
   });
 }
 
-export function useRequestBluetoothAccess(): Action {
+/** Shows the prompt, dialog or settings page that can turn `access` into `granted`. */
+export function useResolveBluetoothAccess(access: BluetoothAccess): Action {
   const { adapters, dataChanges } = useServices();
   return useAction(async () => {
-    await adapters.heartRateSensor.requestAccess();
+    if (access === 'undetermined') await adapters.heartRateSensor.requestAccess();
+    else if (access === 'powered_off') await adapters.heartRateSensor.requestPowerOn();
+    else await adapters.system.openSettings();
     dataChanges.notify('permissions');
-  }, "Couldn't ask for Bluetooth access.");
+  }, "Couldn't open the Bluetooth settings.");
 }

@@ -44,7 +44,7 @@ function describeAccess(access: HealthAccess, storeName: string): AccessTexts {
     not_installed: {
       statusText: 'Not installed',
       statusTone: 'warning',
-      description: `Install ${storeName} to share health data with the coach.`,
+      description: `Install or update ${storeName} to share health data with the coach.`,
       actionLabel: `Install ${storeName}`,
     },
     update_required: {

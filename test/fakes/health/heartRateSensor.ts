@@ -21,6 +21,10 @@ export class FakeHeartRateSensor implements HeartRateSensor {
     return this.access;
   }
 
+  async requestPowerOn() {
+    this.setAccess('granted');
+  }
+
   async startScan(onDiscover: (device: SensorDevice) => void) {
     this.isScanning = true;
     for (const device of this.devicesInRange) onDiscover(device);

@@ -57,6 +57,8 @@ export function createNotifications(appState: AppStateMonitor): Notifications {
     subscribeToMorningTrigger: morningTriggers.subscribe,
 
     async requestPermission() {
+      // On Android even a request that shows no prompt pauses the activity.
+      if ((await getPermission()) === 'granted') return 'granted';
       await notifee.requestPermission({ badge: false, carPlay: false });
       await recordPrompt('notifications');
       return getPermission();

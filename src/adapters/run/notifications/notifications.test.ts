@@ -84,12 +84,13 @@ describe('permission', () => {
     expect(await createAdapter().notifications.requestPermission()).toBe('denied');
   });
 
-  it('is granted when the system authorizes notifications', async () => {
+  it('is granted without a request when the system already authorizes notifications', async () => {
     notifeeNativeModule.getNotificationSettings.mockResolvedValueOnce({
       authorizationStatus: AuthorizationStatus.AUTHORIZED,
     });
 
-    expect(await createAdapter().notifications.getPermission()).toBe('granted');
+    expect(await createAdapter().notifications.requestPermission()).toBe('granted');
+    expect(notifeeNativeModule.requestPermission).not.toHaveBeenCalled();
   });
 });
 

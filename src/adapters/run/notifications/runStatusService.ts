@@ -4,7 +4,6 @@ import notifee, {
   AndroidVisibility,
   type NotificationAndroid,
 } from '@notifee/react-native';
-import { Mutex } from 'async-mutex';
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { AppStateMonitor } from '@/ports/core';
 import type { Notifications } from '@/ports/notifications';
@@ -24,8 +23,6 @@ const SERVICE_OPTIONS: NotificationAndroid = {
 export function createRunStatusService(
   appState: AppStateMonitor,
 ): Pick<Notifications, 'showRunStatus' | 'hideRunStatus'> {
-  // An update that overtook `hideRunStatus` would start the service again.
-  const mutex = new Mutex();
   let isRunning = false;
   let endHeadlessTask: (() => void) | undefined;
 
@@ -40,24 +37,22 @@ export function createRunStatusService(
   }
 
   return {
-    showRunStatus: (status) =>
-      mutex.runExclusive(async () => {
-        if (!isRunning && !(await canStartService())) return;
-        const actions = [
-          createAndroidAction(status.isPaused ? 'resume' : 'pause'),
-          createAndroidAction('bookmark'),
-        ];
-        const notification = await prepareNotification('run', status, { ...SERVICE_OPTIONS, actions });
-        isRunning = true;
-        await notifee.displayNotification(notification);
-      }),
+    async showRunStatus(status) {
+      if (!isRunning && !(await canStartService())) return;
+      const actions = [
+        createAndroidAction(status.isPaused ? 'resume' : 'pause'),
+        createAndroidAction('bookmark'),
+      ];
+      const notification = await prepareNotification('run', status, { ...SERVICE_OPTIONS, actions });
+      isRunning = true;
+      await notifee.displayNotification(notification);
+    },
 
-    hideRunStatus: () =>
-      mutex.runExclusive(async () => {
-        isRunning = false;
-        await notifee.stopForegroundService();
-        endHeadlessTask?.();
-        await notifee.cancelDisplayedNotifications(['run', 'battery']);
-      }),
+    async hideRunStatus() {
+      isRunning = false;
+      await notifee.stopForegroundService();
+      endHeadlessTask?.();
+      await notifee.cancelDisplayedNotifications(['run', 'battery']);
+    },
   };
 }
