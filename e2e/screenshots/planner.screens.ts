@@ -4,6 +4,7 @@ import { expect, test } from './fixtures';
 test('planner', async ({ app, devPanel, captureScreen }) => {
   await app.launch('demo');
   const planner = await openPlanner(app);
+  await expect(app.getText(/© OpenStreetMap/)).toBeVisible();
   await captureScreen('planner-empty');
 
   await planner.tapMap([100, -110]);

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Switch } from '@/components/ui/Switch';
-import { endsAtStart } from '@/domain/planner/plan';
+import { endsAtStart, type Plan } from '@/domain/planner/plan';
 import { closeLoop } from '@/domain/planner/planEdits';
 import { useOnlineFeatures } from '@/hooks/planner/useOnlineFeatures';
 import type { PlanEditor } from '@/hooks/planner/usePlanEditor';
@@ -23,12 +23,12 @@ interface PlanPanelProps {
 export function PlanPanel({ editor, onOpenTools, onSave }: PlanPanelProps): ReactNode {
   const { plan, distanceM } = editor;
   const units = useUnits();
-  const [wasSaveRefused, setWasSaveRefused] = useState(false);
+  const [refusedPlan, setRefusedPlan] = useState<Plan | null>(null);
   const hasLine = distanceM > 0;
 
   function handleSave(): void {
-    setWasSaveRefused(!hasLine);
     if (hasLine) onSave();
+    else setRefusedPlan(plan);
   }
 
   return (
@@ -51,7 +51,7 @@ export function PlanPanel({ editor, onOpenTools, onSave }: PlanPanelProps): Reac
           </View>
           <SnapSwitch />
         </View>
-        {wasSaveRefused && !hasLine ? (
+        {plan === refusedPlan ? (
           <AppText role="alert" variant="caption" tone="danger">
             Add at least 2 points to save a route
           </AppText>

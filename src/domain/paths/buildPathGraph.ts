@@ -111,6 +111,7 @@ function addWays(graph: PathGraph, junctions: Junctions, ways: WaySet, pointOffs
       cost += Math.sqrt(deltaX * deltaX + deltaY * deltaY) * costFactor;
       pointCosts[point] = cost;
       if (junctionFlags[point] === 1 || point === lastPoint) {
+        graph.edgeClasses[graph.arcCount / 2] = wayClass;
         addEdge(graph, pointNodes, edgeStartPoint, point);
         edgeStartPoint = point;
       }
@@ -130,6 +131,7 @@ export function buildPathGraph(waySets: readonly WaySet[]): PathGraph {
     firstArcs: new Int32Array(pointCount).fill(NO_ARC),
     componentParents: junctions.pointNodes.slice(),
     sections: [],
+    edgeClasses: new Uint8Array(pointCount),
     arcCount: 0,
     nextArcs: new Int32Array(2 * pointCount),
     arcEndNodes: new Int32Array(2 * pointCount),

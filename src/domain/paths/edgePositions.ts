@@ -2,6 +2,7 @@ import type { Coordinate } from '../geo/coordinate';
 import { E7_PER_DEGREE } from '../ways/types';
 import { findNearestPoint, type NearestPoint } from './nearestPoint';
 import {
+  COST_FACTORS,
   findComponent,
   getPointCoordinate,
   METERS_PER_LAT_E7,
@@ -18,6 +19,8 @@ export interface EdgePosition extends NearestPoint {
   edgePoints: Coordinate[];
   /** Cost from the start of the edge. */
   cost: number;
+  /** `offsetM` times the squared cost factor, so that a tap between a road and a footpath picks the footpath. */
+  weightedOffset: number;
 }
 
 /** Returns the points of `arc` in its direction, with both ends. */
@@ -36,7 +39,8 @@ function projectOntoEdge(graph: PathGraph, forwardArc: number, target: Coordinat
   const costs = graph.pointCosts.subarray(graph.arcEndPoints[forwardArc + 1]);
   const segmentCost = costs[nearest.pointIndex + 1] - costs[nearest.pointIndex];
   const cost = costs[nearest.pointIndex] - costs[0] + Math.round(segmentCost * nearest.fraction);
-  return { ...nearest, forwardArc, edgePoints, cost };
+  const weightedOffset = nearest.offsetM * COST_FACTORS[graph.edgeClasses[forwardArc / 2]] ** 2;
+  return { ...nearest, forwardArc, edgePoints, cost, weightedOffset };
 }
 
 function getDistanceToRange(value: number, { min, max }: ValueRange): number {
@@ -70,8 +74,9 @@ function findPositionsByComponent(graph: PathGraph, target: Coordinate): Map<num
   const positions = new Map<number, EdgePosition>();
   for (const arc of listNearbyArcs(graph, target)) {
     const position = projectOntoEdge(graph, arc, target);
+    if (position.offsetM > MAX_SNAP_OFFSET_M) continue;
     const component = findComponent(graph, graph.arcEndNodes[arc]);
-    if (position.offsetM < (positions.get(component)?.offsetM ?? MAX_SNAP_OFFSET_M)) {
+    if (position.weightedOffset < (positions.get(component)?.weightedOffset ?? Infinity)) {
       positions.set(component, position);
     }
   }
@@ -89,11 +94,11 @@ export function findConnectedPositions(
 ): [start: EdgePosition, goal: EdgePosition] | null {
   const goals = findPositionsByComponent(graph, to);
   let nearestPair: [EdgePosition, EdgePosition] | null = null;
-  let minOffsetSumM = Infinity;
+  let minOffsetSum = Infinity;
   for (const [component, start] of findPositionsByComponent(graph, from)) {
     const goal = goals.get(component);
-    if (goal && start.offsetM + goal.offsetM < minOffsetSumM) {
-      minOffsetSumM = start.offsetM + goal.offsetM;
+    if (goal && start.weightedOffset + goal.weightedOffset < minOffsetSum) {
+      minOffsetSum = start.weightedOffset + goal.weightedOffset;
       nearestPair = [start, goal];
     }
   }

@@ -60,6 +60,12 @@ it('takes the main road when the footpath is a long detour', () => {
   expect(formatLine(findPathOnWays(ways, '0,0 100,0'))).toBe('0,0 100,0');
 });
 
+it('starts on a footpath beside a slightly nearer main road', () => {
+  const ways = [createWay('0,0 0,100', WAY_CLASS.majorRoad), createWay('20,0 20,100 0,100')];
+
+  expect(formatLine(findPathOnWays(ways, '7,10 20,90'))).toBe('20,10 20,90');
+});
+
 it('ignores a nearer way that is isolated', () => {
   const ways = [createWay('0,0 0,200 0,400'), createWay('30,0 30,20')];
 

@@ -45,6 +45,7 @@ export interface PathGraph extends PointArrays {
   /** For each node, its parent in the union-find forest of connected components. */
   componentParents: Int32Array;
   sections: GraphSection[];
+  edgeClasses: Uint8Array;
   arcCount: number;
   nextArcs: Int32Array;
   arcEndNodes: Int32Array;
