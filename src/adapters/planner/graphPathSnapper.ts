@@ -1,5 +1,6 @@
 import { expandBounds, getBounds, type Bounds } from '@/domain/geo/bounds';
 import { getDistanceM, type Coordinate } from '@/domain/geo/coordinate';
+import { hasEdgeNearby, MAX_SNAP_OFFSET_M } from '@/domain/paths/edgePositions';
 import { findPath } from '@/domain/paths/findPath';
 import { findNearestPoint } from '@/domain/paths/nearestPoint';
 import { buildPathGraph } from '@/domain/paths/buildPathGraph';
@@ -21,6 +22,13 @@ const SEARCH_MARGINS = [
 /** A track that is not this much nearer to a waypoint than a mapped way is a recording of that way. */
 const GPS_ERROR_M = 25;
 
+/** `disconnected` means that both waypoints are near paths, which wider bounds may connect. */
+type SearchResult = Coordinate[] | 'disconnected' | null;
+
+function isNearTrack(tracks: Coordinate[][], waypoint: Coordinate, maxOffsetM: number): boolean {
+  return tracks.some((track) => findNearestPoint(track, waypoint, maxOffsetM).offsetM < maxOffsetM);
+}
+
 /** Routes with A* over the offline maps, and over saved tracks where the maps fall short. */
 export function createGraphPathSnapper(source: PathSource): PathSnapper {
   let cache: { cells: Set<WayCell>; graph: PathGraph } | null = null;
@@ -32,26 +40,29 @@ export function createGraphPathSnapper(source: PathSource): PathSnapper {
     return cache.graph;
   }
 
-  async function findPathInBounds(
-    from: Coordinate,
-    to: Coordinate,
-    bounds: Bounds,
-  ): Promise<Coordinate[] | null> {
+  async function searchInBounds(from: Coordinate, to: Coordinate, bounds: Bounds): Promise<SearchResult> {
     const cells = await source.loadWayCells(bounds);
     if (countPoints(cells) > MAX_GRAPH_POINT_COUNT) return null;
-    const mapPath = findPath(getMapGraph(cells), from, to);
-    const missedEnds = [
-      { waypoint: from, offsetM: mapPath ? getDistanceM(from, mapPath[0]) : Infinity },
-      { waypoint: to, offsetM: mapPath ? getDistanceM(to, mapPath[mapPath.length - 1]) : Infinity },
-    ].filter(({ offsetM }) => offsetM > GPS_ERROR_M);
-    if (missedEnds.length === 0) return mapPath;
+    const mapGraph = getMapGraph(cells);
+    const mapPath = findPath(mapGraph, from, to);
+    const findPathWithTracks = (tracks: Coordinate[][]): Coordinate[] | null =>
+      findPath(buildPathGraph([...cells, createTrackWays(tracks, cells, bounds)]), from, to);
 
+    if (!mapPath) {
+      const tracks = await source.loadTracks(from, to, bounds);
+      const areEndsNearPaths = [from, to].every(
+        (waypoint) => hasEdgeNearby(mapGraph, waypoint) || isNearTrack(tracks, waypoint, MAX_SNAP_OFFSET_M),
+      );
+      if (!areEndsNearPaths) return null;
+      return (tracks.length > 0 ? findPathWithTracks(tracks) : null) ?? 'disconnected';
+    }
+
+    const fromExcessM = getDistanceM(from, mapPath[0]) - GPS_ERROR_M;
+    const toExcessM = getDistanceM(to, mapPath[mapPath.length - 1]) - GPS_ERROR_M;
+    if (fromExcessM <= 0 && toExcessM <= 0) return mapPath;
     const tracks = await source.loadTracks(from, to, bounds);
-    const hasNearerTrack = missedEnds.some(({ waypoint, offsetM }) =>
-      tracks.some((track) => findNearestPoint(track, waypoint).offsetM < offsetM - GPS_ERROR_M),
-    );
-    if (!hasNearerTrack) return mapPath;
-    return findPath(buildPathGraph([...cells, createTrackWays(tracks, cells, bounds)]), from, to) ?? mapPath;
+    const hasNearerTrack = isNearTrack(tracks, from, fromExcessM) || isNearTrack(tracks, to, toExcessM);
+    return (hasNearerTrack ? findPathWithTracks(tracks) : null) ?? mapPath;
   }
 
   return {
@@ -60,8 +71,8 @@ export function createGraphPathSnapper(source: PathSource): PathSnapper {
       if (lengthM > MAX_SEGMENT_LENGTH_M) return null;
       for (const { minM, lengthFraction } of SEARCH_MARGINS) {
         const bounds = expandBounds(getBounds([from, to]), Math.max(minM, lengthM * lengthFraction));
-        const path = await findPathInBounds(from, to, bounds);
-        if (path) return path;
+        const result = await searchInBounds(from, to, bounds);
+        if (result !== 'disconnected') return result;
       }
       return null;
     },

@@ -11,7 +11,7 @@ import {
 } from './pathGraph';
 
 /** A waypoint further than this from every path is not snapped. */
-const MAX_SNAP_OFFSET_M = 150;
+export const MAX_SNAP_OFFSET_M = 150;
 
 /** A position on an edge. `pointIndex` counts from the start of the edge. */
 export interface EdgePosition extends NearestPoint {
@@ -81,6 +81,10 @@ function findPositionsByComponent(graph: PathGraph, target: Coordinate): Map<num
     }
   }
   return positions;
+}
+
+export function hasEdgeNearby(graph: PathGraph, target: Coordinate): boolean {
+  return findPositionsByComponent(graph, target).size > 0;
 }
 
 /**

@@ -24,13 +24,20 @@ function getNearestFraction(startX: number, startY: number, deltaX: number, delt
   return projection < squaredLength ? projection / squaredLength : 1;
 }
 
-/** `points` must have at least two entries. */
-export function findNearestPoint(points: readonly Coordinate[], { lat, lon }: Coordinate): NearestPoint {
+/**
+ * `points` must have at least two entries. A finite `maxOffsetM` makes the search faster; when nothing is
+ * nearer, the result is the first point with that offset.
+ */
+export function findNearestPoint(
+  points: readonly Coordinate[],
+  { lat, lon }: Coordinate,
+  maxOffsetM = Infinity,
+): NearestPoint {
   const metersPerDegreeLon = getMetersPerDegreeLon(lat);
-  let nearest = { pointIndex: 0, fraction: 0, offsetM: Infinity };
+  let nearest = { pointIndex: 0, fraction: 0, offsetM: maxOffsetM };
   // A segment that lies wholly outside this band of latitudes cannot be nearer.
-  let minLat = -Infinity;
-  let maxLat = Infinity;
+  let minLat = lat - maxOffsetM / METERS_PER_DEGREE;
+  let maxLat = lat + maxOffsetM / METERS_PER_DEGREE;
 
   for (let pointIndex = 0; pointIndex < points.length - 1; pointIndex++) {
     const start = points[pointIndex];

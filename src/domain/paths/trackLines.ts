@@ -5,12 +5,14 @@ import { findNearestPoint } from './nearestPoint';
 
 /** A longer segment is a gap in the recording or a straight line between planned points, not a path. */
 const MAX_SEGMENT_LENGTH_M = 100;
-/** Removes most GPS jitter and nine tenths of the points. */
+/** Removes most GPS jitter. */
 const SIMPLIFICATION_TOLERANCE_M = 2;
 
 /** Loading a track costs more than routing on it, so a snap uses only the most promising ones. */
-const MAX_TRACK_COUNT = 8;
+const MAX_TRACK_COUNT = 6;
 const TRACK_COUNT_PER_END = 2;
+/** Preview lines further than this from a waypoint rank equally: their tracks are out of snapping distance. */
+const MAX_RANKED_OFFSET_M = 400;
 
 /** What is known about a saved route or run without loading its points. */
 export interface TrackOutline {
@@ -63,8 +65,8 @@ export function selectTracks<Outline extends TrackOutline>(
     .filter((outline) => doBoundsIntersect(outline.bounds, bounds))
     .map((outline) => ({
       outline,
-      fromOffsetM: findNearestPoint(outline.previewLine, from).offsetM,
-      toOffsetM: findNearestPoint(outline.previewLine, to).offsetM,
+      fromOffsetM: findNearestPoint(outline.previewLine, from, MAX_RANKED_OFFSET_M).offsetM,
+      toOffsetM: findNearestPoint(outline.previewLine, to, MAX_RANKED_OFFSET_M).offsetM,
     }));
 
   function selectNearest(
