@@ -27,7 +27,7 @@ import { WaypointPanel } from './WaypointPanel';
 const TOP_BAR_HEIGHT = 56;
 /** Aligns the map's buttons with the panel. */
 const MAP_SIDE_PADDING = 8;
-const PLACE_ZOOMS: Record<PlaceKind, number> = { town: 13, trail: 13, path: 15 };
+const PLACE_ZOOMS: Record<PlaceKind, number> = { town: PLANNING_ZOOM, trail: PLANNING_ZOOM, path: 15 };
 
 /** Plans a new route, or edits `route`. */
 export function Planner({ route }: { route: Route | null }): ReactNode {

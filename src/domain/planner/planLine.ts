@@ -1,4 +1,3 @@
-import type { Coordinate } from '../geo/coordinate';
 import { isSamePosition } from '../paths/joinLines';
 import type { Route, RoutePoint } from '../routes/types';
 import { listSegmentLines, type Plan, type PlanSegment } from './plan';
