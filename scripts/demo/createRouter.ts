@@ -3,11 +3,12 @@ import { getDistanceM, type Coordinate } from '@/domain/geo/coordinate';
 import { WAY_CLASS, type WayClass } from '@/domain/ways/types';
 import type { WalkableWay } from './gothenburg';
 
+/** Quiet roads cost as little as paths, because they have fewer turns. */
 const COST_FACTORS: Record<WayClass, number> = {
   [WAY_CLASS.path]: 1,
   [WAY_CLASS.steps]: 4,
-  [WAY_CLASS.service]: 1.4,
-  [WAY_CLASS.minorRoad]: 1.2,
+  [WAY_CLASS.service]: 1,
+  [WAY_CLASS.minorRoad]: 1,
   [WAY_CLASS.majorRoad]: 2,
 };
 
@@ -41,13 +42,11 @@ export function createRouter(ways: readonly WalkableWay[]): Router {
         getDistanceM(convertToCoordinate(from), convertToCoordinate(to)) * COST_FACTORS[wayClass],
     },
   );
-  const pathNodes = ways
-    .filter(({ wayClass }) => wayClass === WAY_CLASS.path)
-    .flatMap(({ points }) => points);
+  const nodes = ways.filter(({ wayClass }) => COST_FACTORS[wayClass] === 1).flatMap(({ points }) => points);
 
   return {
     findNearestNode: (coordinate) =>
-      pathNodes.reduce((nearest, node) =>
+      nodes.reduce((nearest, node) =>
         getDistanceM(node, coordinate) < getDistanceM(nearest, coordinate) ? node : nearest,
       ),
     findPath(from, to) {

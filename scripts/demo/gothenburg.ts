@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { getWalkableAttributes } from '@/domain/osm/wayTags';
-import type { WayAttributes, WayCell } from '@/domain/ways/types';
-import { createWayCells } from '@test/factories/maps';
+import type { WayAttributes } from '@/domain/ways/types';
 import type { TaggedLine } from '../osm/encodeExtract';
 
 /** Gothenburg's highways in 2016. © OpenStreetMap contributors, ODbL. */
@@ -30,9 +29,4 @@ export function readWalkableWays(): WalkableWay[] {
     const attributes = getWalkableAttributes(new Map(Object.entries(way.tags)));
     return attributes ? [{ ...way, ...attributes }] : [];
   });
-}
-
-/** Returns the cells that importing the network would store. */
-export function readGothenburgCells(): WayCell[] {
-  return createWayCells(readWalkableWays());
 }

@@ -5,12 +5,15 @@ import { MARKER_SIZE } from '@/constants/mapStyles';
 import type { ColorName } from '@/constants/theme';
 import type { MapMarker } from '@/domain/map/types';
 import { usePalette } from '@/hooks/useTheme';
+import type { Units } from '@/utils/units';
 import { BOOKMARK_STYLES } from '../bookmarks/bookmarkStyles';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 const ARROW_PATH = 'M22 9L31.5 32L22 27L12.5 32Z';
 const FLAG_PATH = 'M2.5 11V1.5H10L8 4.25L10 7H2.5';
+/** Three digits and a unit are wider than a marker. */
+const MAX_VALUE_WITH_UNIT = 99;
 
 interface DiscProps {
   size: number;
@@ -30,23 +33,25 @@ function Disc({ size, fill, outline = 'mapBackground', children }: PropsWithChil
   );
 }
 
-function DiscNumber({
-  value,
-  color,
-  fontSize,
-}: {
-  value: number;
-  color: ColorName;
-  fontSize: number;
-}): ReactNode {
+function WaypointSymbol({ number, isHighlighted }: { number: number; isHighlighted: boolean }): ReactNode {
+  const contrastColor = isHighlighted ? 'onFill' : 'mapBackground';
   return (
-    <AppText
-      variant="numberSmall"
-      allowFontScaling={false}
-      style={{ color: usePalette()[color], fontSize, lineHeight: 17 }}
-    >
-      {value}
-    </AppText>
+    <Disc size={32} fill={isHighlighted ? 'accentFill' : 'primary'} outline={contrastColor}>
+      <AppText variant="numberSmall" allowFontScaling={false} style={{ color: usePalette()[contrastColor] }}>
+        {number}
+      </AppText>
+    </Disc>
+  );
+}
+
+/** A tag with its unit, so that it is not mistaken for a numbered waypoint. */
+function DistanceSymbol({ value, units }: { value: number; units: Units }): ReactNode {
+  return (
+    <View className="rounded-md border border-accent bg-map-background px-[3px]">
+      <AppText variant="tab" allowFontScaling={false} numberOfLines={1} style={{ textTransform: 'none' }}>
+        {value <= MAX_VALUE_WITH_UNIT ? `${value} ${units}` : value}
+      </AppText>
+    </View>
   );
 }
 
@@ -95,19 +100,7 @@ function MarkerSymbol({ marker }: { marker: MapMarker }): ReactNode {
     case 'cursor':
       return <Disc size={20} fill="info" outline="primary" />;
     case 'waypoint':
-      return (
-        <Disc
-          size={32}
-          fill={marker.isHighlighted ? 'accentFill' : 'primary'}
-          outline={marker.isHighlighted ? 'onFill' : 'mapBackground'}
-        >
-          <DiscNumber
-            value={marker.number}
-            color={marker.isHighlighted ? 'onFill' : 'mapBackground'}
-            fontSize={14}
-          />
-        </Disc>
-      );
+      return <WaypointSymbol number={marker.number} isHighlighted={marker.isHighlighted} />;
     case 'bookmark':
       return (
         <Disc size={32} fill={`${BOOKMARK_STYLES[marker.type].tone}Fill`} outline="onFill">
@@ -115,11 +108,7 @@ function MarkerSymbol({ marker }: { marker: MapMarker }): ReactNode {
         </Disc>
       );
     case 'distance':
-      return (
-        <Disc size={22} fill="mapBackground" outline="accent">
-          <DiscNumber value={marker.value} color="primary" fontSize={12} />
-        </Disc>
-      );
+      return <DistanceSymbol value={marker.value} units={marker.units} />;
     case 'position':
       return <PositionSymbol hasHeading={marker.headingDeg !== null} />;
   }

@@ -4,7 +4,7 @@ import type { CellLevel } from '../ways/cellGrid';
 import type { MapFrame } from './frame';
 import { WAY_LAYERS, type WayLayer } from './wayDrawing';
 
-export interface LevelOfDetail {
+interface LevelOfDetail {
   maxAreaKm2: number;
   level: CellLevel;
   layers: readonly WayLayer[];

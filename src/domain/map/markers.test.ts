@@ -77,6 +77,10 @@ describe('getVisibleItems', () => {
 });
 
 describe('removeOverlaps', () => {
+  it('drops an item under an obstacle', () => {
+    expect(removeOverlaps(createPoints([[10, 0]]), createTestFrame(), [TEST_ORIGIN])).toEqual([]);
+  });
+
   it.each([
     [15, 1],
     [18, 2],

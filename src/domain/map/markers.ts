@@ -26,7 +26,7 @@ export function createDistanceMarkers(points: readonly Coordinate[], units: Unit
   return Array.from({ length }, (_, index) => {
     const value = index + 1;
     const coordinate = getCoordinateAtDistance(points, distancesM, value * METERS_PER_UNIT[units]);
-    return { id: `distance:${value}`, kind: 'distance', value, ...coordinate };
+    return { id: `distance:${value}`, kind: 'distance', value, units, ...coordinate };
   });
 }
 

@@ -2,7 +2,7 @@ import { convertToShortUnit, METERS_PER_UNIT, SHORT_UNIT, type Units } from '@/u
 
 const MAX_WIDTH_PX = 72;
 
-export interface ScaleBar {
+interface ScaleBar {
   widthPx: number;
   label: string;
 }

@@ -1,3 +1,4 @@
+import type { Units } from '@/utils/units';
 import type { BookmarkType } from '../bookmarks/types';
 import type { Coordinate } from '../geo/coordinate';
 
@@ -53,7 +54,7 @@ export type MapMarker = Coordinate & { id: string } & (
     | { kind: 'start' | 'finish' | 'cursor' }
     | { kind: 'waypoint'; number: number; isHighlighted: boolean }
     | { kind: 'bookmark'; type: BookmarkType }
-    | { kind: 'distance'; value: number }
+    | { kind: 'distance'; value: number; units: Units }
     | { kind: 'position'; headingDeg: number | null }
   );
 

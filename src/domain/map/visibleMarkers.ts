@@ -1,6 +1,6 @@
 import { METERS_PER_UNIT, type Units } from '@/utils/units';
 import { wrapDegrees, type Coordinate } from '../geo/coordinate';
-import { getMetersPerPixel, unprojectPoint, type Point } from '../geo/projection';
+import { getMetersPerPixel, unprojectPoint } from '../geo/projection';
 import { getFrameBounds, projectToFrame, type MapFrame } from './frame';
 import type { DistanceMarker } from './markers';
 
@@ -44,9 +44,13 @@ export function getVisibleItems<Item extends Coordinate>(items: readonly Item[],
   return limitCount(filterToFrame(items, frame), frame);
 }
 
-/** Drops each item that would overlap an earlier one. */
-export function removeOverlaps<Item extends Coordinate>(items: readonly Item[], frame: MapFrame): Item[] {
-  const keptPixels: Point[] = [];
+/** Drops each item that would overlap an earlier one or one of `obstacles`. */
+export function removeOverlaps<Item extends Coordinate>(
+  items: readonly Item[],
+  frame: MapFrame,
+  obstacles: readonly Coordinate[] = [],
+): Item[] {
+  const keptPixels = obstacles.map((obstacle) => projectToFrame(frame, obstacle));
   return items.filter((item) => {
     const pixel = projectToFrame(frame, item);
     const isClear = keptPixels.every(({ x, y }) => Math.hypot(x - pixel.x, y - pixel.y) >= MIN_SPACING_PX);
@@ -67,5 +71,5 @@ export function getVisibleDistanceMarkers(
   );
   if (interval === undefined) return [];
   const spacedMarkers = markers.filter(({ value }) => value % interval === 0);
-  return removeOverlaps(getVisibleItems(spacedMarkers, frame), frame);
+  return getVisibleItems(spacedMarkers, frame);
 }

@@ -30,7 +30,7 @@ interface BlobHeader {
   dataSize: number;
 }
 
-export interface FileBlock {
+interface FileBlock {
   /** A decompressed PrimitiveBlock message. */
   bytes: Uint8Array;
   nextOffset: number;

@@ -4,7 +4,7 @@ const WORD_BYTES = 4;
 /** The way count and the point count. */
 const HEADER_WORD_COUNT = 2;
 
-export type CellGeometry = Omit<WayCell, 'wayNames'>;
+type CellGeometry = Omit<WayCell, 'wayNames'>;
 
 function createViews(buffer: ArrayBuffer): CellGeometry {
   const [wayCount, pointCount] = new Uint32Array(buffer, 0, HEADER_WORD_COUNT);

@@ -11,7 +11,7 @@ export const CELL_SIZE_E7: Record<CellLevel, number> = { detail: 200_000, overvi
 /** Longer segments are subdivided, which limits how far a way reaches out of its cell. */
 export const MAX_SEGMENT_SPAN_E7 = 20_000;
 
-export type IndexRange = [first: number, last: number];
+type IndexRange = [first: number, last: number];
 
 export interface CellRange {
   level: CellLevel;

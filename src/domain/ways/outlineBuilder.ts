@@ -1,7 +1,7 @@
 import { wrapDegrees, type Coordinate } from '../geo/coordinate';
 
-/** Height of the latitude bands whose extreme points are kept: about 110 m. */
-const BAND_HEIGHT_DEG = 0.001;
+/** Height of the latitude bands whose extreme points are kept: about 22 m. */
+const BAND_HEIGHT_DEG = 0.0002;
 
 function isLeftTurn(from: Coordinate, via: Coordinate, to: Coordinate): boolean {
   return (via.lon - from.lon) * (to.lat - from.lat) > (via.lat - from.lat) * (to.lon - from.lon);

@@ -46,7 +46,12 @@ export function useVisibleMarkers(
     [bookmarks, frame],
   );
 
-  const visibleMarkers = [...distanceMarkers, ...bookmarkMarkers, ...getVisibleItems(markers, frame)];
+  const screenMarkers = getVisibleItems(markers, frame);
+  const visibleMarkers = [
+    ...removeOverlaps(distanceMarkers, frame, screenMarkers),
+    ...bookmarkMarkers,
+    ...screenMarkers,
+  ];
   if (!position) return visibleMarkers;
   const { lat, lon, headingDeg } = position;
   return [...visibleMarkers, { id: 'position', kind: 'position', lat, lon, headingDeg }];
