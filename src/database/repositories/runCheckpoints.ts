@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Run } from '@/domain/recording/types';
 import type { Queries } from '../database';
 import { runCheckpoints, runs } from '../schema/runs';
@@ -9,11 +9,17 @@ export async function insertCheckpoint(queries: Queries, checkpoint: RunCheckpoi
   await queries.insert(runCheckpoints).values(checkpoint);
 }
 
-export async function updateCheckpoint(
+/** Returns a function that replaces the checkpoint of `runId`. */
+export function prepareCheckpointUpdate(
   queries: Queries,
-  { runId, savedAt, state }: RunCheckpoint,
-): Promise<void> {
-  await queries.update(runCheckpoints).set({ savedAt, state }).where(eq(runCheckpoints.runId, runId));
+  runId: string,
+): (checkpoint: Omit<RunCheckpoint, 'runId'>) => Promise<unknown> {
+  const statement = queries
+    .update(runCheckpoints)
+    .set({ savedAt: sql`${sql.placeholder('savedAt')}`, state: sql`${sql.placeholder('state')}` })
+    .where(eq(runCheckpoints.runId, runId))
+    .prepare();
+  return ({ savedAt, state }) => statement.run({ savedAt, state: JSON.stringify(state) });
 }
 
 export async function deleteCheckpoint(queries: Queries, runId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Trace, TracePoint } from '@/domain/recording/types';
 import type { Queries } from '../database';
 import { insertRows } from '../insertRows';
@@ -41,13 +41,16 @@ export async function insertTrace(queries: Queries, runId: string, trace: Trace)
   await insertRows(queries, traceBatches, rows);
 }
 
-export async function appendTraceBatch(
+/** Returns a function that appends a batch. Preparing once saves building the SQL for each write. */
+export function prepareBatchAppend(
   queries: Queries,
   runId: string,
-  segmentIndex: number,
-  points: readonly TracePoint[],
-): Promise<void> {
-  await queries.insert(traceBatches).values({ runId, segmentIndex, points: encodeTracePoints(points) });
+): (segmentIndex: number, points: readonly TracePoint[]) => Promise<unknown> {
+  const statement = queries
+    .insert(traceBatches)
+    .values({ runId, segmentIndex: sql.placeholder('segmentIndex'), points: sql.placeholder('points') })
+    .prepare();
+  return (segmentIndex, points) => statement.run({ segmentIndex, points: encodeTracePoints(points) });
 }
 
 /** Call it in a transaction. */

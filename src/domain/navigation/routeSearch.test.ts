@@ -65,6 +65,23 @@ describe('rejoining', () => {
     ]);
   });
 
+  it('moves up to the right leg after a cut across switchbacks', () => {
+    const route = parseOffsets('0,0 150,0 150,25 0,25 0,50 150,50 150,75 0,75 0,100 150,100');
+
+    const replay = replayPath(route, parseOffsets('0,0 40,0 40,50 150,50 150,75 50,75'));
+
+    expect(filterEvents(replay, 'section_change')).toHaveLength(1);
+    expect(replay.progress.progressM).toBeCloseTo(625, -1);
+  });
+
+  it('raises no alert on the far side of a wide street that the route uses both ways', () => {
+    const route = parseOffsets('0,0 0,1000 45,1000 45,0');
+
+    const replay = replayPath(route, parseOffsets('0,0 0,400 45,500 45,620 0,720'));
+
+    expect(filterAlerts(replay)).toEqual([]);
+  });
+
   it('keeps the progress when a detour only crosses another section', () => {
     const replay = replayPath(LOOP, parseOffsets('0,0 0,100 400,100 400,-100'));
 

@@ -1,11 +1,9 @@
 import { clamp } from '@/utils/math';
 import { getBearingDeg } from '../geo/coordinate';
-import { findMinimum } from './findMinimum';
-import { getAlignment, getMismatchM, JOIN_DISTANCE_M, LEAVE_DISTANCE_M, type Motion } from './motion';
+import { getAlignment, JOIN_DISTANCE_M, LEAVE_DISTANCE_M, type Motion } from './motion';
 import { findProjections, getLinePoint, type Projection, type RouteLine } from './routeLine';
 import {
   isPrematureFinish,
-  isReachable,
   MAX_SILENT_JUMP_M,
   MAX_WINDING_FACTOR,
   startFollowing,
@@ -13,14 +11,8 @@ import {
   type RouteMatch,
   type SearchingMatch,
 } from './routeMatch';
+import { findCurrentSection, findExpectedSection, SEARCH_RADIUS_M } from './sectionChoice';
 
-/** Wider than the line, so that the right lap is seen when a neighboring one is reached first. */
-const SEARCH_RADIUS_M = 60;
-/** Sections whose mismatch differs by less than the GPS error fit equally well. */
-const MISMATCH_TOLERANCE_M = 15;
-const SAME_PATH_TOLERANCE_M = 6;
-/** A runner rejoins ahead more often than behind, so a meter behind counts as this many ahead. */
-const BACKWARD_JUMP_WEIGHT = 3;
 /** Travel along a section that establishes a direction. */
 const CONFIRMATION_M = 15;
 /** A runner who turns back often does so only briefly, as to find a path. */
@@ -34,58 +26,10 @@ const WRONG_TURN_ACCEPTANCE_M = 100;
 /** Within 45°. */
 const MIN_RETURN_ALIGNMENT = Math.SQRT1_2;
 
-function weighJumpM(fromM: number, toM: number): number {
-  return Math.max(toM - fromM, BACKWARD_JUMP_WEIGHT * (fromM - toM));
-}
-
-/** Selects the pass of the line that is nearest in progress, then its projection of lowest cost. */
-function selectProjection(
-  { progressM: currentM, alternative }: SearchingMatch,
-  projections: Projection[],
-  getCostM: (projection: Projection) => number,
-): Projection {
-  const alternativeM = alternative && currentM <= alternative.untilM ? alternative.progressM : currentM;
-  const { progressM: passM } = findMinimum(projections, ({ progressM }) =>
-    Math.min(weighJumpM(currentM, progressM), weighJumpM(alternativeM, progressM)),
-  );
-  const pass = projections.filter(({ progressM }) => Math.abs(progressM - passM) <= SEARCH_RADIUS_M);
-  return findMinimum(pass, getCostM);
-}
-
-/** Ignores the direction of travel: on the way back to the line, it says nothing about the leg. */
-function findExpectedSection(match: SearchingMatch, projections: Projection[]): Projection | null {
-  if (projections.length === 0) return null;
-  const projection = selectProjection(match, projections, ({ offsetM }) => offsetM);
-  return isReachable(match, projection.progressM) ? projection : null;
-}
-
 /** True on the far side of a wide street, where the other leg of an out-and-back can be nearer. */
 function isRunningParallel(match: SearchingMatch, section: Projection, motion: Motion): boolean {
   const hasJustLeft = match.cause !== 'start' && match.alert === null && match.traveledM <= MAX_PARALLEL_M;
   return hasJustLeft && section.progressM > match.progressM && getAlignment(motion, section.bearingDeg) > 0;
-}
-
-/** Against the route, the neighboring leg of each sharp bend fits the direction, so position must decide. */
-function getMaxSectionOffsetM(match: SearchingMatch, projections: Projection[]): number {
-  if (match.alert !== 'wrong_way' && !match.hasStartedAtFinish) return JOIN_DISTANCE_M;
-  return projections.reduce(
-    (maxM, { offsetM }) => Math.min(maxM, offsetM + SAME_PATH_TOLERANCE_M),
-    JOIN_DISTANCE_M,
-  );
-}
-
-function findCurrentSection(
-  match: SearchingMatch,
-  projections: Projection[],
-  motion: Motion,
-): Projection | null {
-  const maxOffsetM = getMaxSectionOffsetM(match, projections);
-  const nearProjections = projections.filter(({ offsetM }) => offsetM <= maxOffsetM);
-  if (nearProjections.length === 0) return null;
-  const getCostM = (projection: Projection): number => getMismatchM(motion, projection);
-  const maxCostM = getCostM(findMinimum(nearProjections, getCostM)) + MISMATCH_TOLERANCE_M;
-  const fittingProjections = nearProjections.filter((projection) => getCostM(projection) <= maxCostM);
-  return selectProjection(match, fittingProjections, getCostM);
 }
 
 function moveCandidate(

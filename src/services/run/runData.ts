@@ -25,6 +25,9 @@ export interface GuidedRoute {
   course: Course;
 }
 
+/** `movement` changes only the numbers of a run. */
+export type RunChange = 'movement' | 'status';
+
 /** The run in progress. Only its session changes it. */
 export interface RunData {
   /** Its totals are filled in when the run ends. */

@@ -6,7 +6,7 @@ import { logError } from '@/utils/errors';
 import type { CoreServices } from '../core';
 import type { HealthServices } from '../health';
 import { createBatteryMonitor } from './batteryMonitor';
-import { createRunNotification } from './runNotification';
+import { createRunNotification, type RunNotification } from './runNotification';
 import type { RunSession } from './runSession';
 
 /** Fixes drive the run. This timer, which can stop in the background, only covers their absence. */
@@ -17,7 +17,7 @@ export interface RunDevices {
   /** It never rejects: a failure shows as the GPS status `unavailable`. */
   startTracking: () => Promise<void>;
   requestNotificationPermission: () => void;
-  updateNotification: () => void;
+  updateNotification: RunNotification['updateStatus'];
   releaseDevices: () => Promise<void>;
 }
 
@@ -60,7 +60,7 @@ export function acquireRunDevices(
     if (profile?.gpsMode !== previous.profile?.gpsMode) void startTracking();
     if (!profile?.voiceCues) session.announcer.stopSpeech();
     void keepAwake.setEnabled(preferences.keepScreenOn);
-    notification.updateStatus();
+    notification.updateStatus('status');
   }
 
   /** Repeats what the OS may have refused in the background, and detects a permission revoked meanwhile. */

@@ -6,8 +6,11 @@ import { logError } from '@/utils/errors';
 import { formatDistance } from '@/utils/formatDistance';
 import type { Units } from '@/utils/units';
 import type { CoreServices } from '../core';
-import type { RunData } from './runData';
+import type { RunChange, RunData } from './runData';
 import { getGpsStatus, getRunGuidance } from './runSnapshot';
+
+/** Each update wakes the system's UI, so saver mode refreshes the distances less often. */
+const SAVER_REFRESH_MS = 10_000;
 
 const GPS_TITLES: Record<Exclude<GpsStatus, 'good'>, string> = {
   searching: 'Waiting for GPS',
@@ -18,7 +21,7 @@ const GPS_TITLES: Record<Exclude<GpsStatus, 'good'>, string> = {
 
 export interface RunNotification {
   /** Shows the run's status, unless the same text is already displayed. */
-  updateStatus: () => void;
+  updateStatus: (change: RunChange) => void;
   /** Shows it regardless, because the OS drops a notification that it does not allow at that time. */
   resendStatus: () => void;
   hideStatus: () => Promise<void>;
@@ -43,18 +46,21 @@ function createBody({ state, guidedRoute, hasWriteFailed }: RunData, units: Unit
 }
 
 export function createRunNotification({ adapters, settings }: CoreServices, data: RunData): RunNotification {
-  const { notifications } = adapters;
+  const { clock, notifications } = adapters;
   // An update that completed after `hideRunStatus` would restart the foreground service.
   const mutex = new Mutex();
   let displayedContent: { title: string; body: string } | null = null;
+  let refreshedAt = 0;
   let isHidden = false;
 
   function runInOrder(operation: () => Promise<void>): Promise<void> {
     return mutex.runExclusive(operation).catch((error: unknown) => logError('updateRunNotification', error));
   }
 
-  function updateStatus(): void {
-    const { units } = settings.getProfileSettings();
+  function updateStatus(change: RunChange): void {
+    const { units, gpsMode } = settings.getProfileSettings();
+    if (change === 'movement' && gpsMode === 'saver' && clock.now() - refreshedAt < SAVER_REFRESH_MS) return;
+    refreshedAt = clock.now();
     const title = createTitle(data, units);
     const body = createBody(data, units);
     if (isHidden || (title === displayedContent?.title && body === displayedContent.body)) return;
@@ -67,7 +73,7 @@ export function createRunNotification({ adapters, settings }: CoreServices, data
     updateStatus,
     resendStatus() {
       displayedContent = null;
-      updateStatus();
+      updateStatus('status');
     },
     hideStatus() {
       isHidden = true;

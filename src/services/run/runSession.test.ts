@@ -38,6 +38,17 @@ describe('with no component mounted', () => {
   });
 });
 
+it("keeps recording when the phone's clock is set back", async () => {
+  const { fakes, getSnapshot, playPath } = await startTestRun();
+  await playPath(parseOffsets('0,0 0,180'));
+
+  fakes.clock.advanceTime(-3_600_000);
+  await playPath(parseOffsets('0,180 0,360'));
+
+  expect(getSnapshot().distanceM).toBeCloseTo(360, 0);
+  expect(getElapsedS(getSnapshot().timer, fakes.clock.now())).toBe(121);
+});
+
 describe('the store', () => {
   it('is not updated in the background', async () => {
     const { services, fakes, playPath } = await startTestRun({ route: CORNER_OFFSETS });

@@ -3,28 +3,36 @@ import { addHeartRates } from '@/domain/recording/traceHeartRates';
 import type { Fix, TracePoint } from '@/domain/recording/types';
 import { advanceRun, advanceTime } from '@/domain/run/advanceRun';
 import { createUpdate, type RunContext, type RunUpdate } from '@/domain/run/runState';
-import { applyEnd, applyPause, applyResume, applyReverse } from '@/domain/run/runTransitions';
+import {
+  applyEnd,
+  applyPause,
+  applyResume,
+  applyReverse,
+  restoreRunState,
+} from '@/domain/run/runTransitions';
 import { summarizeRun } from '@/domain/run/summarizeRun';
 import type { AudioServices } from '../audio';
 import type { CoreServices } from '../core';
 import type { HealthServices } from '../health';
 import { createAnnouncer, type Announcer } from './announcer';
-import type { GuidedRoute, RunData } from './runData';
+import type { GuidedRoute, RunChange, RunData } from './runData';
 import { createTraceWriter, type TraceWriter } from './traceWriter';
 
 /** The OS can deliver fixes late. After this delay, the runner has passed what their cues describe. */
 const MAX_CUE_DELAY_MS = 8000;
+const MAX_CLOCK_ERROR_MS = 10_000;
 
 /** Applies fixes and commands to one run, then speaks, stores and reports each change. */
 export class RunSession {
   readonly announcer: Announcer;
   readonly writer: TraceWriter;
+  private lastFixReceivedAt = 0;
 
   constructor(
     private readonly core: CoreServices,
     private readonly features: { audio: AudioServices; health: HealthServices },
     readonly data: RunData,
-    private readonly onChange: () => void,
+    private readonly onChange: (change: RunChange) => void,
   ) {
     this.announcer = createAnnouncer(core, features.audio.cues, () => data.state.isMuted);
     this.writer = createTraceWriter(core, data, (hasFailed) => this.handleWriteResult(hasFailed));
@@ -33,6 +41,10 @@ export class RunSession {
 
   handleFix(fix: Fix): void {
     const now = this.core.adapters.clock.now();
+    if (this.hasClockMovedBack(fix, now)) {
+      void this.commitUpdate(createUpdate(restoreRunState(this.data.state, this.lastFixReceivedAt, now)));
+    }
+    this.lastFixReceivedAt = now;
     const context = this.createContext();
     const { state, events, points } = advanceRun(this.data.state, fix, context);
     if (state !== this.data.state) {
@@ -81,7 +93,7 @@ export class RunSession {
 
   setTrackingFailed(hasFailed: boolean): void {
     this.data.hasTrackingFailed = hasFailed;
-    this.onChange();
+    this.onChange('status');
   }
 
   showBatteryWarning(level: number): void {
@@ -92,7 +104,7 @@ export class RunSession {
 
   dismissBatteryWarning(): void {
     this.data.lowBatteryLevel = null;
-    this.onChange();
+    this.onChange('status');
   }
 
   /** Adds the step count to an ended run and, when no sensor supplied one, the health store's heart rate. */
@@ -109,7 +121,12 @@ export class RunSession {
       data.trace = addHeartRates(data.trace, readings);
       this.updateTotals();
     }
-    this.onChange();
+    this.onChange('status');
+  }
+
+  /** After the phone's clock is set back, each new fix would otherwise be dropped as out of order. */
+  private hasClockMovedBack(fix: Fix, now: number): boolean {
+    return this.data.state.filter.minTimestamp - Math.max(now, fix.timestamp) > MAX_CLOCK_ERROR_MS;
   }
 
   private createContext(): RunContext {
@@ -120,11 +137,14 @@ export class RunSession {
   }
 
   private applyUpdate({ state, events, points }: RunUpdate): void {
+    const { status, signal } = this.data.state;
     this.data.state = state;
     for (const point of points) this.appendPoint(point);
     if (state.status === 'ended') this.updateTotals();
     if (events.length > 0) this.announcer.announceEvents(events);
-    this.onChange();
+    this.onChange(
+      events.length === 0 && state.status === status && state.signal === signal ? 'movement' : 'status',
+    );
   }
 
   private async commitUpdate(update: RunUpdate): Promise<void> {
@@ -150,6 +170,6 @@ export class RunSession {
     if (hasFailed === this.data.hasWriteFailed) return;
     this.data.hasWriteFailed = hasFailed;
     if (hasFailed) this.announcer.announceEvents([{ type: 'write_failed' }]);
-    this.onChange();
+    this.onChange('status');
   }
 }

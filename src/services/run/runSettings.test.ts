@@ -75,6 +75,16 @@ describe('a setting changed mid-run applies at once:', () => {
     expect(latitudes.size).toBe(10);
   });
 
+  it("saver mode refreshes the notification's distances at most every 10 s", async () => {
+    const { services, fakes, playPath } = await startTestRun({ route: CORNER_OFFSETS });
+    await services.settings.updateProfile({ gpsMode: 'saver' });
+    const { runStatusUpdateCount } = fakes.notifications;
+
+    await playPath(parseOffsets('0,0 0,177'));
+
+    expect(fakes.notifications.runStatusUpdateCount - runStatusUpdateCount).toBe(5);
+  });
+
   it('"Keep screen on" holds the screen until the run ends', async () => {
     const { services, fakes } = await startTestRun();
     expect(fakes.keepAwake.isEnabled).toBe(false);

@@ -3,7 +3,7 @@ import { createActiveRunStore, type ActiveRunState } from '@/store/activeRunStor
 import type { AudioServices } from '../audio';
 import type { CoreServices } from '../core';
 import type { HealthServices } from '../health';
-import type { RunData } from './runData';
+import type { RunChange, RunData } from './runData';
 import { acquireRunDevices, type RunDevices } from './runDevices';
 import { RunSession } from './runSession';
 import { createRunSnapshot } from './runSnapshot';
@@ -34,8 +34,8 @@ export function createSessionHost(
     store.setState({ run: session && createRunSnapshot(session.data, heartRateBpm, clock.now()) });
   }
 
-  function handleChange(): void {
-    devices?.updateNotification();
+  function handleChange(change: RunChange): void {
+    devices?.updateNotification(change);
     // A store update would render screens that nobody sees.
     if (appState.isForeground()) publishSnapshot();
   }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
-import { updateCheckpoint } from '@/database/repositories/runCheckpoints';
+import { prepareCheckpointUpdate } from '@/database/repositories/runCheckpoints';
 import { updateRun } from '@/database/repositories/runs';
-import { appendTraceBatch } from '@/database/repositories/traces';
+import { prepareBatchAppend } from '@/database/repositories/traces';
 import { logError } from '@/utils/errors';
 import type { CoreServices } from '../core';
 import type { RunData } from './runData';
@@ -39,20 +39,24 @@ export function createTraceWriter(
 ): TraceWriter {
   const runId = data.run.id;
   const mutex = new Mutex();
+  let appendBatch: ReturnType<typeof prepareBatchAppend> | undefined;
+  let updateCheckpoint: ReturnType<typeof prepareCheckpointUpdate> | undefined;
   let storedExtent = measureExtent(data);
   let nextWriteAt = clock.now() + WRITE_INTERVAL_MS;
 
   async function writeChanges(): Promise<void> {
     // Read before the first await: fixes keep arriving during the transaction.
     const extent = measureExtent(data);
-    const checkpoint = { runId, savedAt: clock.now(), state: data.state };
+    const checkpoint = { savedAt: clock.now(), state: data.state };
     const batches = data.trace.map((segment, index) => segment.slice(storedExtent.pointCounts.at(index)));
 
     await database.runTransaction(async (transaction) => {
+      appendBatch ??= prepareBatchAppend(transaction, runId);
+      updateCheckpoint ??= prepareCheckpointUpdate(transaction, runId);
       for (const [segmentIndex, points] of batches.entries()) {
-        if (points.length > 0) await appendTraceBatch(transaction, runId, segmentIndex, points);
+        if (points.length > 0) await appendBatch(segmentIndex, points);
       }
-      await updateCheckpoint(transaction, checkpoint);
+      await updateCheckpoint(checkpoint);
       const { state, isReversed } = extent;
       if (state !== storedExtent.state || isReversed !== storedExtent.isReversed) {
         await updateRun(transaction, runId, { state, isReversed });
