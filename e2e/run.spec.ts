@@ -49,8 +49,9 @@ test('acceptance 7: the summary lists a water bookmark at the position of the ta
   await app.pressButton('Bookmark');
   await app.selectChip('Water');
   await app.pressButton('Save bookmark');
+  await app.getButton('Pause').waitFor();
   await devPanel.selectOption('Movement', 'Along the route');
-  await runDistance(app, devPanel, 0.7);
+  await runDistance(app, devPanel, bookmarkDistance + 0.2);
   await endRun(app);
 
   const rowLabel = await app.getButton(/^Water, [\d.]+ km$/).getAttribute('aria-label');

@@ -44,18 +44,22 @@ function advanceToNextFix(): void {
   emitFix();
 }
 
-/** Delivers fixes for the life of the page. The runner moves only while `isRunActive` returns true. */
-export function startGpsSimulator(isRunActive: () => boolean): void {
-  function deliverFixes(): void {
+/**
+ * Delivers fixes for the life of the page. The runner moves only while `isRunActive` returns true.
+ * Above real time it awaits `waitForWrites`, or trace writes would queue up faster than the browser stores them.
+ */
+export function startGpsSimulator(isRunActive: () => boolean, waitForWrites: () => Promise<unknown>): void {
+  async function deliverFixes(): Promise<void> {
     const timeScale = isRunActive() ? gpsControlStore.getState().timeScale : 1;
     const fixCount = Math.ceil((MIN_TIMER_INTERVAL_MS * timeScale) / FIX_INTERVAL_MS);
     for (let index = 0; index < fixCount; index++) {
       if (isRunActive()) advanceToNextFix();
       else emitFix();
     }
+    if (timeScale > 1) await waitForWrites();
     setTimeout(deliverFixes, (fixCount * FIX_INTERVAL_MS) / timeScale);
   }
-  deliverFixes();
+  void deliverFixes();
 }
 
 export const simulatedLocation: LocationSource = {

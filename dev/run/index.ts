@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { RunAdapters } from '@/ports/run';
 import type { DevFeature } from '../devFeature';
 import { appendLog } from '../panel/logStore';
@@ -27,8 +28,10 @@ export const runFeature: DevFeature<RunAdapters> = {
     store.subscribe(({ run }, { run: previousRun }) => {
       if (run?.id !== previousRun?.id || run?.route !== previousRun?.route) followRun(run);
     });
+    // Statements run in order, so this one completes after every pending write.
+    const waitForWrites = (): Promise<unknown> => services.database.queries.run(sql`SELECT 1`);
     // The store is not updated in the background, but the notification is.
-    startGpsSimulator(isRunNotificationActive);
+    startGpsSimulator(isRunNotificationActive, waitForWrites);
   },
   async grantPermissions() {
     permissionStore.setState({ location: 'granted', motion: 'granted', notifications: 'granted' });
