@@ -2,9 +2,9 @@ import { expect, type Locator } from '@playwright/test';
 import type { AppDriver } from './appDriver';
 
 /** Pixels right of and below the map's crosshair. At the initial zoom, a pixel is 5 m in Gothenburg. */
-export type MapOffset = readonly [x: number, y: number];
+type MapOffset = readonly [x: number, y: number];
 
-export class PlannerDriver {
+class PlannerDriver {
   readonly snappedLines: Locator;
   readonly dashedLines: Locator;
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Services } from '@/services';
 import { createPlace, createPoint, formatLine } from '../factories/planner';
 import type { Fakes } from '../fakes';
@@ -25,6 +25,18 @@ describe('position', () => {
     await emitFix(fakes);
 
     await waitFor(() => expect(getViewedCenter(services)).toBe('5000,0'));
+  });
+
+  it('puts a fix that arrives before the first layout under the crosshair', async () => {
+    const { fakes, getWaypoints } = await openPlanner();
+    await emitFix(fakes);
+
+    await fireEvent(screen.getByText('0 waypoints'), 'layout', {
+      nativeEvent: { layout: { width: 358, height: 182 } },
+    });
+    await pressButton('Add waypoint at map centre');
+
+    expect(getWaypoints()).toBe('5000,0');
   });
 
   it('does not move the map for a fix that arrives after the first tap', async () => {

@@ -25,6 +25,8 @@ import { WaypointPanel } from './WaypointPanel';
 
 /** The top bar with the gap above it. */
 const TOP_BAR_HEIGHT = 56;
+/** At the default text size. The first fix can center the map before the panel has been measured. */
+const MIN_PANEL_HEIGHT = 182;
 /** Aligns the map's buttons with the panel. */
 const MAP_SIDE_PADDING = 8;
 const PLACE_ZOOMS: Record<PlaceKind, number> = { town: PLANNING_ZOOM, trail: PLANNING_ZOOM, path: 15 };
@@ -86,7 +88,7 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
         position={camera.position}
         padding={{
           top: top + TOP_BAR_HEIGHT,
-          bottom: bottom + panelSize.height,
+          bottom: bottom + Math.max(panelSize.height, MIN_PANEL_HEIGHT),
           left: MAP_SIDE_PADDING,
           right: MAP_SIDE_PADDING,
         }}

@@ -1,7 +1,7 @@
 import type { Coordinate } from '../geo/coordinate';
 
 /** `pending` waits for the snapper. It is drawn and saved as a straight line until then. */
-export type SegmentStatus = 'pending' | 'straight' | 'snapped';
+type SegmentStatus = 'pending' | 'straight' | 'snapped';
 
 export interface PlanSegment {
   from: Coordinate;

@@ -11,7 +11,7 @@ import {
 } from './plan';
 
 /** A position on the line of one segment. */
-export interface SegmentPosition {
+interface SegmentPosition {
   segmentIndex: number;
   /** Index of the line's last point before the position. */
   pointIndex: number;

@@ -2,7 +2,7 @@ import { isSamePosition } from '../paths/joinLines';
 import type { Route, RoutePoint } from '../routes/types';
 import { listSegmentLines, type Plan, type PlanSegment } from './plan';
 
-export interface PlanLine {
+interface PlanLine {
   points: RoutePoint[];
   /** For each waypoint of the plan, its index in `points`. */
   waypointIndexes: number[];

@@ -18,7 +18,7 @@ interface PlannerCameraOptions {
   centerOn: (position: Coordinate) => void;
 }
 
-export interface PlannerCamera {
+interface PlannerCamera {
   initialLocation: MapLocation;
   center: Coordinate;
   position: Coordinate | null;

@@ -14,7 +14,7 @@ interface StoredTrack extends TrackOutline {
   lines?: Coordinate[][];
 }
 
-export interface TrackSource extends Pick<PathSource, 'loadTracks'> {
+interface TrackSource extends Pick<PathSource, 'loadTracks'> {
   clearCache(): void;
 }
 
