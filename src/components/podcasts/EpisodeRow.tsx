@@ -13,11 +13,18 @@ import { EpisodeProgressBar } from './EpisodeProgressBar';
 
 const CONTROL_ICON_SIZE = 30;
 
-function EpisodeControls({ episode, state }: { episode: EpisodeSummary; state: EpisodeState }): ReactNode {
+interface EpisodeControlsProps {
+  episode: EpisodeSummary;
+  state: EpisodeState;
+  /** Adds a play button beside the download button. The episode's sheet always has one. */
+  offersStreaming: boolean;
+}
+
+function EpisodeControls({ episode, state, offersStreaming }: EpisodeControlsProps): ReactNode {
   const actions = useEpisodeActions(episode);
   const { downloadStatus, canPlay, isPlaying } = state;
   const downloadControl = downloadStatus && DOWNLOAD_CONTROLS[downloadStatus];
-  const isInDownloadQueue = downloadStatus !== null && downloadStatus !== 'not_requested';
+  const offersPlayback = downloadStatus === null || (offersStreaming && downloadStatus === 'not_requested');
   const playIcon = downloadControl ? 'play-circle-outline' : 'play-circle';
   return (
     <>
@@ -30,7 +37,7 @@ function EpisodeControls({ episode, state }: { episode: EpisodeSummary; state: E
           onPress={actions[downloadControl.action]}
         />
       )}
-      {(isPlaying || (canPlay && !isInDownloadQueue)) && (
+      {(isPlaying || (canPlay && offersPlayback)) && (
         <FlatIconButton
           icon={isPlaying ? 'pause-circle' : playIcon}
           tone={isPlaying || !downloadControl ? 'accent' : 'secondary'}
@@ -83,7 +90,7 @@ export const EpisodeRow = memo(function EpisodeRow({
             </AppText>
           </View>
         </PressableArea>
-        <EpisodeControls episode={episode} state={state} />
+        <EpisodeControls episode={episode} state={state} offersStreaming={!showsArtwork} />
       </View>
       {status.progress && (
         <View className="-mt-1 px-3.5 pb-3">

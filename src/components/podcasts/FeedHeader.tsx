@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { formatFeedCounts } from '@/domain/podcasts/episodeStatus';
 import type { FeedSummary } from '@/domain/podcasts/types';
 import { useFeedSyncStatus, useRefreshFeeds } from '@/hooks/podcasts/useFeeds';
+import { useIsOnline } from '@/hooks/useDeviceState';
 import { Artwork } from './Artwork';
 import { ConnectionNotice } from './ConnectionNotice';
 
@@ -14,6 +15,7 @@ const MAX_LARGE_TITLE_LENGTH = 30;
 export function FeedHeader({ feed }: { feed: FeedSummary }): ReactNode {
   const syncStatus = useFeedSyncStatus(feed.id);
   const refresh = useRefreshFeeds(feed.id);
+  const isOnline = useIsOnline();
   const isImporting = syncStatus?.type === 'syncing' && feed.refreshedAt === null;
   return (
     <>
@@ -43,7 +45,7 @@ export function FeedHeader({ feed }: { feed: FeedSummary }): ReactNode {
           action={{ label: 'Retry', onPress: () => refresh.mutate() }}
         />
       )}
-      <ConnectionNotice />
+      {(isOnline || syncStatus?.type !== 'unavailable') && <ConnectionNotice />}
     </>
   );
 }

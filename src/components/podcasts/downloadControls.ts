@@ -26,7 +26,7 @@ export const DOWNLOAD_CONTROLS: Record<NonNullable<EpisodeState['downloadStatus'
   },
   downloading: {
     label: 'Pause download',
-    icon: 'pause-circle-outline',
+    icon: 'stop-circle-outline',
     tone: 'info',
     action: 'pauseDownload',
   },

@@ -82,13 +82,13 @@ it.each([
   expect(await listEpisodes(feedId)).toHaveLength(2);
 });
 
-it('clears the unavailable status after a successful refresh', async () => {
+it('tries an unavailable feed again on opening, even within the hour', async () => {
   const { feedSync, fakes, feedId } = await openWithFeed({ ageMs: 0 });
   fakes.feedClient.failure = { status: 'unreachable' };
   await feedSync.refreshFeed(feedId);
   fakes.feedClient.failure = null;
 
-  await feedSync.refreshFeed(feedId);
+  await feedSync.refreshFeedIfStale(feedId);
 
   expect(feedSync.store.getState()[feedId]).toBeUndefined();
 });

@@ -93,9 +93,10 @@ export function createFeedSync(core: CoreServices, isRunInProgress: () => boolea
     });
   }
 
-  function isStale({ refreshedAt }: PodcastFeed): boolean {
+  function isStale({ id, refreshedAt }: PodcastFeed): boolean {
+    if (refreshedAt === null || store.getState()[id]?.type === 'unavailable') return true;
     // The absolute age also covers a clock that was set back.
-    return refreshedAt === null || Math.abs(clock.now() - refreshedAt) >= STALE_AFTER_MS;
+    return Math.abs(clock.now() - refreshedAt) >= STALE_AFTER_MS;
   }
 
   async function refreshFeedIfStale(feedId: string): Promise<void> {
