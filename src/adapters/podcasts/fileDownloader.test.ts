@@ -42,7 +42,10 @@ function startTransfer(resumeData?: string) {
   return { result, operation, pause, cancel, onProgress, emitProgress, finishWithFile };
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 afterEach(async () => {
+  jest.useRealTimers();
   jest.restoreAllMocks();
   await fileStorage.deleteFile(PATH);
 });
@@ -62,6 +65,16 @@ it('keeps reporting the declared length when the file ends early', async () => {
   await finishWithFile(6);
 
   expect(onProgress).toHaveBeenLastCalledWith({ receivedBytes: 6, totalBytes: 10 });
+});
+
+it('keeps a finished task for 5 s, so that iOS lets the queue continue in the background', async () => {
+  const release = jest.spyOn(nativeTask, 'release');
+  await startTransfer().finishWithFile(10);
+  expect(release).not.toHaveBeenCalled();
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(release).toHaveBeenCalled();
 });
 
 it('reports an unknown length as null', () => {

@@ -1,7 +1,11 @@
 import { DownloadTask, type DownloadTaskOptions, type File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { FileDownloader, TransferRequest, TransferResult } from '@/ports/podcasts';
+import { logError } from '@/utils/errors';
 import { prepareStoredFile } from '../core/storedFiles';
+
+/** The caller's time to store a finished file and start the next download. iOS allows 25 s. */
+const BACKGROUND_PROCESSING_MS = 5000;
 
 /** Both platforms report the status of a refused request only in the error message. */
 function readHttpStatus(error: unknown): number | null {
@@ -19,6 +23,7 @@ function createTask({ url, path, resumeData, onProgress }: TransferRequest, user
   let declaredBytes: number | undefined;
   const options: DownloadTaskOptions = {
     headers: { 'User-Agent': userAgent },
+    deferBackgroundSessionCompletion: true,
     onProgress({ bytesWritten, totalBytes }) {
       // The last event repeats the file's size as its total, which would hide a truncated body.
       declaredBytes ??= totalBytes;
@@ -41,6 +46,17 @@ async function runTask(task: DownloadTask): Promise<TransferResult> {
   }
 }
 
+/** iOS wakes a suspended app for a finished download, and suspends it again once that is acknowledged. */
+function releaseTask(task: DownloadTask): void {
+  if (task.state !== 'completed') return task.release();
+  setTimeout(() => {
+    task
+      .acknowledgeBackgroundCompletionAsync()
+      .finally(() => task.release())
+      .catch((error: unknown) => logError('acknowledgeDownload', error));
+  }, BACKGROUND_PROCESSING_MS);
+}
+
 export function createFileDownloader(userAgent: string): FileDownloader {
   return {
     async downloadFile(request) {
@@ -59,7 +75,7 @@ export function createFileDownloader(userAgent: string): FileDownloader {
           if (task.state === 'active') task.cancel();
         });
       });
-      return Promise.race([cancellation, runTask(task)]).finally(() => task.release());
+      return Promise.race([cancellation, runTask(task)]).finally(() => releaseTask(task));
     },
   };
 }
