@@ -11,12 +11,6 @@ test('routes with demo data', async ({ app, page, captureScreen }) => {
   await expect(app.getButton(/^Park loop/)).toBeVisible();
   await captureScreen('routes-list');
 
-  await dragAcross(app.getButton(/^Park loop/), 0.7, 0.3);
-  await captureScreen('routes-swipe');
-  await page.mouse.up();
-  await captureScreen('routes-delete');
-  await app.pressButton('Cancel');
-
   await app.fillField('Search routes', 'mountain');
   await captureScreen('routes-no-match');
   await app.pressButton('Show all routes');
@@ -45,6 +39,13 @@ test('routes with demo data', async ({ app, page, captureScreen }) => {
   await captureScreen('route-detail-bookmarks');
   await app.pressButton(/^Water, /);
   await captureScreen('route-detail-edit-bookmark');
+  await app.pressButton('Close');
+  await app.pressButton('Back');
+
+  await dragAcross(app.getButton(/^Park loop/), 0.7, 0.3);
+  await captureScreen('routes-swipe');
+  await page.mouse.up();
+  await captureScreen('routes-delete');
 });
 
 test('importing a first route', async ({ app, captureScreen }) => {

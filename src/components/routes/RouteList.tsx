@@ -27,11 +27,15 @@ export function RouteList({ routes }: { routes: readonly RouteSummary[] }): Reac
   const renderRoute = useCallback(
     ({ item: route }: { item: RouteSummary }) => (
       <SwipeToDelete onDelete={() => deleteRoute(route)}>
-        <RouteCard
-          route={route}
-          onPress={() => router.navigate(`/route/${route.id}`)}
-          onOpenActions={() => setMenuRoute(route)}
-        />
+        {(isSwiping) => (
+          <RouteCard
+            route={route}
+            onPress={() => {
+              if (!isSwiping) router.navigate(`/route/${route.id}`);
+            }}
+            onOpenActions={() => setMenuRoute(route)}
+          />
+        )}
       </SwipeToDelete>
     ),
     [deleteRoute],

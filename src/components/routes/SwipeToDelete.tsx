@@ -1,9 +1,15 @@
-import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+
+interface SwipeToDeleteProps {
+  onDelete: () => void;
+  /** The row moves with the pointer, so it must ignore the press that ends a swipe. */
+  children: (isSwiping: boolean) => ReactNode;
+}
 
 /** Inset, so that it stays hidden behind a card that sinks when pressed. */
 function renderDeleteHint(): ReactNode {
@@ -20,10 +26,7 @@ function renderDeleteHint(): ReactNode {
 }
 
 /** Calls `onDelete` after a swipe to the left and slides back, so that a recycled row is never left open. */
-export function SwipeToDelete({
-  onDelete,
-  children,
-}: PropsWithChildren<{ onDelete: () => void }>): ReactNode {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
   return (
@@ -32,14 +35,13 @@ export function SwipeToDelete({
       renderRightActions={renderDeleteHint}
       overshootFriction={8}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => {
         swipeableRef.current?.close();
         onDelete();
       }}
     >
-      {/* The row moves with the pointer, so releasing a swipe would also press it. */}
-      <View style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}>{children}</View>
+      {children(isSwiping)}
     </ReanimatedSwipeable>
   );
 }
