@@ -24,6 +24,7 @@ async function deleteAllData(app: AppDriver) {
 test('the export holds a route as a GPX file', async ({ app }) => {
   await app.launch('empty');
   await importRoute(app, { name: 'Canal loop' });
+  await app.pressButton('Back');
 
   const archive = await JSZip.loadAsync(await exportAllData(app));
 

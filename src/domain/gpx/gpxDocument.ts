@@ -11,6 +11,7 @@ export type XmlNode = { [tagName: string]: XmlNode[] | undefined } & {
 };
 
 const TRACK_POINT_START = '<trkpt';
+const NUMBERS_AND_TIMES = /\d[\d.:T-]*/g;
 
 const PARSER_OPTIONS: X2jOptions = {
   preserveOrder: true,
@@ -25,6 +26,8 @@ const PARSER_OPTIONS: X2jOptions = {
   cdataPropName: '#cdata',
   // Track points are nearly all of a file. Leaving their content as text avoids most of the nodes.
   stopNodes: ['gpx.trk.trkseg.trkpt'],
+  // Drops the indentation between track points, which would double the number of nodes.
+  tagValueProcessor: (tagName) => (tagName === 'trkseg' ? '' : undefined),
 };
 
 /** Returns a parser callback that aborts at the first track point or waypoint above `maxPointCount`. */
@@ -43,7 +46,7 @@ function createPointCounter(maxPointCount: number): (tagName: string) => boolean
  * skips each track point that differs from the previous one only in its numbers.
  */
 function isWellFormed(xml: string): boolean {
-  const shapes = xml.replace(/\d[\d.]*/g, '0').split(TRACK_POINT_START);
+  const shapes = xml.replace(NUMBERS_AND_TIMES, '0').split(TRACK_POINT_START);
   const parts = xml.split(TRACK_POINT_START).filter((_, index) => shapes[index] !== shapes[index - 1]);
   return XMLValidator.validate(parts.join(TRACK_POINT_START)) === true;
 }
