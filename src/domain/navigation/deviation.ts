@@ -11,7 +11,7 @@ export type Deviation =
   | { status: 'leaving'; leftAt: number }
   | { status: 'off_route'; announcedAt: number; reminderCount: number };
 
-export interface DeviationUpdate {
+interface DeviationUpdate {
   deviation: Deviation;
   eventType?: 'approach' | 'joined' | 'off_route' | 'off_route_reminder' | 'on_route';
 }

@@ -93,7 +93,7 @@ export function isLoop({ points }: RouteLine): boolean {
   return getDistanceM(points[0], points[points.length - 1]) <= MAX_LOOP_GAP_M;
 }
 
-export function isNearStart(line: RouteLine, progressM: number): boolean {
+function isNearStart(line: RouteLine, progressM: number): boolean {
   return progressM < Math.min(MAX_END_ZONE_M, END_ZONE_FRACTION * line.lengthM);
 }
 

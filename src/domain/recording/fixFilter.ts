@@ -18,7 +18,7 @@ export interface FixFilterState {
   spike: { startedAt: number; latestFix: Fix } | null;
 }
 
-export type FixVerdict =
+type FixVerdict =
   | { type: 'ignored' | 'inaccurate' }
   | { type: 'accepted' | 'spike'; filter: FixFilterState }
   /** The position jumped at `jumpedAt` and stayed there. */

@@ -58,6 +58,7 @@ describe('with any GPS noise, in both modes', () => {
           speedMps: 0.6,
         });
 
+        // Rarely, drift cancels half of 40 s of climbing, which is then a stop by the rule.
         expect(movingTimeS).toBeGreaterThan(900);
         expect(Math.abs(distanceM - 600)).toBeLessThan(60);
       }),

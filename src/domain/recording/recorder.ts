@@ -29,7 +29,7 @@ export interface RecorderState {
   headingDeg: number | null;
 }
 
-export interface RecorderUpdate {
+interface RecorderUpdate {
   recorder: RecorderState;
   /** New points of the last segment. */
   points: TracePoint[];

@@ -5,7 +5,7 @@ const SETTLING_TIME_S = 45;
 const SUSTAINED_DEVIATION_S = 30;
 const MIN_PROMPT_INTERVAL_S = 180;
 
-export interface WorkoutProgress {
+interface WorkoutProgress {
   stepIndex: number;
   step: WorkoutStep;
   remainingS: number;
