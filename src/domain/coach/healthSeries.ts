@@ -5,7 +5,7 @@ import type { DatedValue } from './types';
 
 /** The age limit of a VO2 Max value. No rule reads an older sample. */
 export const SAMPLE_HISTORY_DAY_COUNT = 90;
-export const MIN_BASELINE_DAY_COUNT = 3;
+const MIN_BASELINE_DAY_COUNT = 3;
 const HRV_BASELINE_DAY_COUNT = 7;
 const RESTING_HR_BASELINE_DAY_COUNT = 28;
 

@@ -29,7 +29,7 @@ export interface DatedValue {
   value: number;
 }
 
-export interface ScoredValue extends DatedValue {
+interface ScoredValue extends DatedValue {
   /** Points added to the readiness score. */
   contribution: number;
 }

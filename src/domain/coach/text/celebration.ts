@@ -5,14 +5,13 @@ import { formatShortDate } from '@/utils/formatDate';
 import { formatDistance } from '@/utils/formatDistance';
 import { formatDuration, formatTimer } from '@/utils/formatDuration';
 import { calculateSum } from '@/utils/math';
+import { isVeryShortRun } from '../../history/runFigures';
 import { SESSION_NAMES } from '../../workout/types';
 import type { FinishedRun } from '../finishedRun';
 import { hasCoveredWorkout } from '../sessionType';
 import type { Achievement, CoachContext } from '../types';
 import { capitalizeText, selectVariant, spellNumber } from './wording';
 
-/** A shorter run was probably started by accident. */
-const MIN_CELEBRATED_DURATION_S = 60;
 /** A smaller gain is within the GPS error of two runs of the same route. */
 const MIN_DISTANCE_GAIN_M = 200;
 const COMPLETED_WORKOUT_FRACTION = 0.9;
@@ -99,7 +98,7 @@ function celebrateFinish(run: FinishedRun, context: CoachContext): Celebration {
 
 /** Celebrates the rarest fact that is true of `run`. `context.runs` contains `run`. */
 export function createCelebration(run: FinishedRun, context: CoachContext): Celebration {
-  if (run.movingTimeS < MIN_CELEBRATED_DURATION_S) {
+  if (isVeryShortRun(run)) {
     return {
       kind: 'run_finished',
       headline: 'Short and sweet',
