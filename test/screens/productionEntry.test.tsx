@@ -1,9 +1,10 @@
 import '../mocks/asyncStorage';
 import '../mocks/bleNativeModule';
 import '../mocks/notifeeNativeModule';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
+import { flushPromises } from '../waitUntil';
 
 // Metro provides these two.
 jest.mock('@/global.css', () => ({}));
@@ -38,6 +39,7 @@ it('boots the production entry to onboarding without a logged failure', async ()
   const [, getApp] = registerComponent.mock.calls.findLast(([appKey]) => appKey === 'main')!;
 
   await render(createElement(getApp()));
+  await act(flushPromises);
 
   expect(await screen.findByText('Welcome to Farstride')).toBeVisible();
   expect(warn).not.toHaveBeenCalledWith(expect.stringContaining('failed with'));
