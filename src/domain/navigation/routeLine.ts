@@ -1,5 +1,4 @@
 import Flatbush from 'flatbush';
-import { clamp } from '@/utils/math';
 import {
   getBearingDeg,
   getMetersPerDegreeLon,
@@ -8,6 +7,7 @@ import {
   type Coordinate,
 } from '../geo/coordinate';
 import { getCoordinateAtDistance } from '../geo/line';
+import { findNearestOnSegment } from '../geo/segment';
 import { cleanLine, type CleanLine } from './cleanLine';
 import { findMinimum } from './findMinimum';
 
@@ -67,22 +67,12 @@ export function getLinePoint(line: RouteLine, progressM: number): Coordinate {
   return getCoordinateAtDistance(line.points, line.distancesM, progressM);
 }
 
-/** Works in the plane tangent at `position`, which is exact near the runner at any latitude. */
 export function projectOntoSegment(line: RouteLine, index: number, position: Coordinate): Projection {
-  const start = line.points[index];
-  const end = line.points[index + 1];
-  const metersPerDegreeLon = getMetersPerDegreeLon(position.lat);
-  const eastM = wrapDegrees(position.lon - start.lon) * metersPerDegreeLon;
-  const northM = (position.lat - start.lat) * METERS_PER_DEGREE;
-  const segmentEastM = wrapDegrees(end.lon - start.lon) * metersPerDegreeLon;
-  const segmentNorthM = (end.lat - start.lat) * METERS_PER_DEGREE;
-  const squaredLength = segmentEastM * segmentEastM + segmentNorthM * segmentNorthM;
-  const dotProduct = eastM * segmentEastM + northM * segmentNorthM;
-  const fraction = squaredLength > 0 ? clamp(dotProduct / squaredLength, 0, 1) : 0;
+  const { fraction, offsetM } = findNearestOnSegment(line.points[index], line.points[index + 1], position);
   const startM = line.distancesM[index];
   return {
     progressM: startM + fraction * (line.distancesM[index + 1] - startM),
-    offsetM: Math.hypot(eastM - fraction * segmentEastM, northM - fraction * segmentNorthM),
+    offsetM,
     bearingDeg: line.bearingsDeg[index],
   };
 }
