@@ -65,6 +65,19 @@ describe('a fitted map', () => {
   });
 });
 
+describe('the position marker', () => {
+  it('is drawn above the start and below a waypoint', async () => {
+    const markers = [
+      { id: '0', kind: 'waypoint', number: 1, isHighlighted: true, ...TEST_ORIGIN },
+      { id: 'start', kind: 'start', ...TEST_ORIGIN },
+    ] as const;
+
+    const { mapView } = await renderMap({ markers, position: POSITION });
+
+    expect(mapView.markers.map(({ kind }) => kind)).toEqual(['start', 'position', 'waypoint']);
+  });
+});
+
 describe('a following map', () => {
   it('keeps following after a zoom button', async () => {
     const { mapView, setProps } = await renderMap({ focus: NORTH_UP_FOCUS, position: POSITION });

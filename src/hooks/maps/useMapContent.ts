@@ -54,5 +54,10 @@ export function useVisibleMarkers(
   ];
   if (!position) return visibleMarkers;
   const { lat, lon, headingDeg } = position;
-  return [...visibleMarkers, { id: 'position', kind: 'position', lat, lon, headingDeg }];
+  // A route often starts where the runner stands, and that waypoint must stay readable and draggable.
+  return [
+    ...visibleMarkers.filter(({ kind }) => kind !== 'waypoint'),
+    { id: 'position', kind: 'position', lat, lon, headingDeg },
+    ...visibleMarkers.filter(({ kind }) => kind === 'waypoint'),
+  ];
 }
