@@ -58,11 +58,14 @@ test('a damaged export is rejected and changes nothing', async ({ app }) => {
   await app.launch('empty');
   await importRoute(app, { name: 'Canal loop' });
   const bytes = await readFile('test/fixtures/export-v1.zip');
-  await app.restart('/restore');
+  await app.pressButton('Back');
+  await app.openTab('Settings');
+  await app.pressButton(/^Restore from export/);
 
   await app.pickFile('Choose export file', 'export.zip', bytes.subarray(0, 1000));
 
   await expect(app.getText('This export is damaged')).toBeVisible();
   await app.pressButton('Back');
+  await app.openTab('Routes');
   await expect(app.getButton(/^Canal loop/)).toBeVisible();
 });
