@@ -5,7 +5,7 @@ import { generateTurns } from './generateTurns';
 import type { Route, RoutePoint } from './types';
 
 /** The fields of a route that follow from its points. */
-export type RouteAnalysis = Pick<Route, 'distanceM' | 'elevationGainM' | 'previewLine' | 'turns'>;
+type RouteAnalysis = Pick<Route, 'distanceM' | 'elevationGainM' | 'previewLine' | 'turns'>;
 
 export function hasTwoDistinctPoints(points: readonly RoutePoint[]): boolean {
   return points.some(({ lat, lon }) => lat !== points[0].lat || lon !== points[0].lon);

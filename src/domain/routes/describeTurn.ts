@@ -1,6 +1,6 @@
 import type { Turn, TurnDirection } from './types';
 
-export type TurnShape = Pick<Turn, 'direction' | 'bearingChangeDeg' | 'isTurnaround'>;
+type TurnShape = Pick<Turn, 'direction' | 'bearingChangeDeg' | 'isTurnaround'>;
 
 const INSTRUCTIONS: Record<TurnDirection, string> = {
   left: 'Turn left',
