@@ -1,3 +1,4 @@
+import { calculateSum } from '@/utils/math';
 import { truncateText } from '@/utils/text';
 import { BYTES_PER_MB } from '@/utils/units';
 import type { Waypoint } from '../bookmarks/bookmarkDetails';
@@ -79,9 +80,9 @@ export function parseGpx(bytes: Uint8Array, fileName = ''): GpxRoute {
   assertGpxSize(bytes.length);
   const gpx = readGpxDocument(bytes, MAX_POINT_COUNT);
   const lines = readLines(gpx);
+  if (calculateSum(lines.map((line) => line.length)) > MAX_POINT_COUNT) throw new GpxError('too_many_points');
   const points = mergeLines(lines);
   const waypoints = listElements(gpx, 'wpt').map(readWaypoint);
-  if (points.length > MAX_POINT_COUNT) throw new GpxError('too_many_points');
   return { name: readName(gpx, fileName), points, waypoints, gapsM: measureGaps(lines) };
 }
 
