@@ -8,7 +8,8 @@ export function DockScrim({ height }: { height: number }): ReactNode {
   const { background } = usePalette();
   return (
     <View aria-hidden className="absolute inset-x-0 bottom-0" style={{ height, pointerEvents: 'none' }}>
-      <Svg width="100%" height="100%">
+      {/* Native SVG recomputes percentages when its size props change, not when its layout does. */}
+      <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id="dockScrim" x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={background} stopOpacity={0} />

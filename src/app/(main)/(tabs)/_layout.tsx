@@ -5,11 +5,9 @@ import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { DockScrim } from '@/components/root/DockScrim';
 import { FloatingTabBar, TABS } from '@/components/root/FloatingTabBar';
 import { useBottomPadding, useLayoutSize } from '@/hooks/useLayout';
-import { usePalette } from '@/hooks/useTheme';
 import { DockHeightContext } from '@/providers/layoutContexts';
 
 export default function TabsLayout(): ReactNode {
-  const backgroundColor = usePalette().background;
   const bottom = useBottomPadding();
   const [dockSize, handleDockLayout] = useLayoutSize();
   const dockHeight = dockSize.height + bottom;
@@ -17,7 +15,7 @@ export default function TabsLayout(): ReactNode {
   return (
     <DockHeightContext value={dockHeight}>
       <Tabs
-        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
+        screenOptions={{ headerShown: false }}
         tabBar={(props) => (
           <>
             <DockScrim height={dockHeight} />
