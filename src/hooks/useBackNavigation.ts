@@ -8,16 +8,16 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-/** Handles Android's back button while the component is mounted. The last mounted handler wins. */
-export function useAndroidBackButton(onPress: () => void): void {
+/** Handles Android's back button while mounted and `isEnabled`. The handler enabled last wins. */
+export function useAndroidBackButton(onPress: () => void, isEnabled = true): void {
   const handlePress = useEffectEvent(onPress);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -1,5 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CoachMessage } from '@/domain/coach/types';
 import { useMarkSentToWatch } from '@/hooks/coach/useCoachMessages';
@@ -15,9 +14,6 @@ export function PlanActions({ message }: { message: CoachMessage }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const markSentToWatch = useMarkSentToWatch();
   const { sendWorkout, isSending, outcome } = useSendToWatch(() => markSentToWatch.mutate(id));
-
-  // A sheet is drawn above every screen, so it closes when the run or the planner opens.
-  useFocusEffect(useCallback(() => () => setIsSheetOpen(false), []));
 
   return (
     <View className="gap-2">

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -27,7 +28,7 @@ export function WaypointPanel({
   const index = waypoints.indexOf(waypoint);
   const nextSegmentIndex = plan.segments.findIndex(({ from }) => from === waypoint);
   const clearSelection = (): void => editor.selectWaypoint(null);
-  useAndroidBackButton(clearSelection);
+  useAndroidBackButton(clearSelection, useIsFocused());
 
   function showNeighbor(step: number): void {
     onShowWaypoint(waypoints[(index + step + waypoints.length) % waypoints.length]);

@@ -17,11 +17,9 @@ function describeFill({ episodeIds, coveredS }: RunFill, durationS: number): str
 interface FillMyRunRowProps {
   /** The run's estimated duration. */
   durationS: number;
-  /** Called before the row opens Podcasts, so that a sheet around it can close. */
-  onNavigate?: () => void;
 }
 
-export function FillMyRunRow({ durationS, onNavigate }: FillMyRunRowProps): ReactNode {
+export function FillMyRunRow({ durationS }: FillMyRunRowProps): ReactNode {
   const { data: fill, mutate: fillRun, reset } = useFillRun();
 
   if (fill?.episodeIds.length === 0) {
@@ -33,7 +31,6 @@ export function FillMyRunRow({ durationS, onNavigate }: FillMyRunRowProps): Reac
         description="Download episodes in Podcasts first"
         onPress={() => {
           reset();
-          onNavigate?.();
           router.push('/podcasts');
         }}
       />

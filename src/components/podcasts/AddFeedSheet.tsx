@@ -49,7 +49,7 @@ export function AddFeedSheet({ onClose }: { onClose: () => void }): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={addFeed.isPending ? undefined : () => submitForm()}
       />
       <Button icon="add" label="Subscribe" isLoading={addFeed.isPending} onPress={submitForm} />
     </Sheet>

@@ -1,5 +1,5 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ChipGroup, type ChipOption } from '@/components/ui/ChipGroup';
 import { QueryState } from '@/components/ui/QueryState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -25,11 +25,6 @@ export function FeedEpisodeList({ feed }: { feed: FeedSummary }): ReactNode {
   const search = { feedId: feed.id, filter, searchText };
   const query = useEpisodeSearch(search);
 
-  const openSheet = useCallback((episode: EpisodeSummary) => {
-    Keyboard.dismiss();
-    setOpenEpisode(episode);
-  }, []);
-
   function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   }
@@ -44,7 +39,7 @@ export function FeedEpisodeList({ feed }: { feed: FeedSummary }): ReactNode {
       <VirtualList
         data={query.data}
         keyExtractor={(episode) => episode.id}
-        renderItem={({ item }) => <EpisodeRow episode={item} onOpen={openSheet} />}
+        renderItem={({ item }) => <EpisodeRow episode={item} onOpen={setOpenEpisode} />}
         onEndReached={loadNextPage}
         onEndReachedThreshold={4}
         refreshControl={<PullToRefresh feedId={feed.id} />}

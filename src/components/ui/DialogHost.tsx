@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { closeDialog, dialogStore } from '@/store/dialogStore';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
@@ -15,6 +16,7 @@ function cancelDialog(): void {
 /** Shows the dialog opened by `requestConfirmation`. Mounted once, at the root. */
 export function DialogHost(): ReactNode {
   const dialog = useStore(dialogStore, (state) => state.dialog);
+  useAnnouncement(dialog?.title);
 
   useEffect(() => {
     if (dialog) Keyboard.dismiss();

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, ITEM_GAP } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/useLayout';
 import { DockHeightContext } from '@/providers/layoutContexts';
@@ -12,6 +12,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Lets the content, such as a map, extend under the status bar. */
   isEdgeToEdge?: boolean;
+  /** For a screen without inputs, whose map would shrink while the runner types in a sheet. */
+  ignoresKeyboard?: boolean;
 }
 
 /** A screen whose children fill it: a `VirtualList`, a map or a fixed layout. */
@@ -19,13 +21,21 @@ export function Screen({
   topBar,
   footer,
   isEdgeToEdge,
+  ignoresKeyboard,
   children,
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const { top } = useSafeAreaInsets();
+  // `KeyboardAvoidingView` assumes that it starts at the top of the window, but the run banner moves it down.
+  const { y: offsetY } = useSafeAreaFrame();
   const bottomPadding = useBottomPadding();
   const dockHeight = bottomPadding - GUTTER;
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!ignoresKeyboard}
+      keyboardVerticalOffset={offsetY}
+      style={{ flex: 1 }}
+    >
       <View className="flex-1 bg-background" style={{ paddingTop: isEdgeToEdge ? 0 : top }}>
         {topBar}
         <DockHeightContext value={footer ? 0 : dockHeight}>

@@ -1,7 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, ITEM_GAP } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { requestConfirmation } from '@/store/dialogStore';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
@@ -18,6 +20,17 @@ interface SheetProps {
 
 /** A bottom sheet that is open while it is mounted. It sees the root providers but not a screen's context. */
 export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
+  const { hasUnsavedChanges, onClose } = props;
+  const isFocused = useIsFocused();
+
+  // A sheet with unsaved changes stays mounted, and shows again when its screen regains focus.
+  useEffect(() => {
+    if (!isFocused && !hasUnsavedChanges) onClose();
+  }, [isFocused, hasUnsavedChanges, onClose]);
+
+  // An open keyboard would cover the sheet. This runs before the panel mounts, so `autoFocus` still works.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <SheetPanel {...props} />
@@ -42,6 +55,7 @@ function SheetPanel({
   children,
 }: PropsWithChildren<SheetProps>): ReactNode {
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
@@ -67,6 +81,7 @@ function SheetPanel({
             <FlatIconButton icon="close" label="Close" tone="secondary" onPress={requestClose} />
           </View>
           <ScrollView
+            alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               gap: ITEM_GAP,
