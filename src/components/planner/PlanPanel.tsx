@@ -13,6 +13,7 @@ import { usePreference, useUnits } from '@/hooks/useSettings';
 import { formatCount } from '@/utils/formatCount';
 import { formatDistance } from '@/utils/formatDistance';
 import { formatDuration, formatPace } from '@/utils/formatDuration';
+import { ErrorText } from '../ui/ErrorText';
 
 interface PlanPanelProps {
   editor: PlanEditor;
@@ -52,9 +53,7 @@ export function PlanPanel({ editor, onOpenTools, onSave }: PlanPanelProps): Reac
           <SnapSwitch />
         </View>
         {plan === refusedPlan ? (
-          <AppText role="alert" variant="caption" tone="danger">
-            Add at least 2 points to save a route
-          </AppText>
+          <ErrorText message="Add at least 2 points to save a route" />
         ) : (
           <PlanStatus editor={editor} />
         )}

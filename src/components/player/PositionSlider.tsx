@@ -1,21 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import { SKIP_INTERVAL_S } from '@/domain/player/playback';
 import { usePlayerActions, usePlayerState } from '@/hooks/player/usePlayer';
 import { useLayoutSize } from '@/hooks/useLayout';
 import { formatTimer } from '@/utils/formatDuration';
 import { clamp } from '@/utils/math';
 import { AppText } from '../ui/AppText';
+import { SLIDER_DEAD_ZONE_PX, SliderArea } from '../ui/SliderArea';
 
-/** A drag that first travels this far vertically scrolls the screen instead. */
-const DRAG_THRESHOLD = 6;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const MAX_TAP_DISTANCE_PX = 6;
 
 export function PositionSlider(): ReactNode {
   const playerPositionS = usePlayerState((state) => Math.floor(state.positionS));
@@ -34,45 +28,39 @@ export function PositionSlider(): ReactNode {
     usePanGesture({
       runOnJS: true,
       enabled: hasDuration,
-      activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+      activeOffsetX: SLIDER_DEAD_ZONE_PX,
+      failOffsetY: SLIDER_DEAD_ZONE_PX,
       onUpdate: ({ x }) => setDraggedPositionS(convertToPositionS(x)),
-      onDeactivate: ({ x }) => seekTo(convertToPositionS(x)),
+      onDeactivate: ({ x, canceled }) => {
+        if (!canceled) seekTo(convertToPositionS(x));
+      },
       onFinalize: () => setDraggedPositionS(null),
     }),
     useTapGesture({
       runOnJS: true,
       enabled: hasDuration,
-      maxDistance: DRAG_THRESHOLD,
+      maxDistance: MAX_TAP_DISTANCE_PX,
       onActivate: ({ x }) => seekTo(convertToPositionS(x)),
     }),
   );
 
   return (
     <View className="px-2">
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          collapsable={false}
-          role="slider"
-          aria-label="Playback position"
-          aria-valuemin={0}
-          aria-valuemax={durationS}
-          aria-valuenow={playerPositionS}
-          aria-valuetext={formatTimer(playerPositionS)}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            skipBy(nativeEvent.actionName === 'increment' ? SKIP_INTERVAL_S : -SKIP_INTERVAL_S)
-          }
-          onLayout={handleLayout}
-          className="-my-2 h-11 justify-center"
-        >
-          <View className="h-1.5 rounded-full bg-edge">
-            <View className="h-1.5 rounded-full bg-accent" style={{ width: `${percent}%` }} />
-          </View>
-          <View className="absolute -ml-2.5 h-5 w-5 rounded-full bg-accent" style={{ left: `${percent}%` }} />
+      <SliderArea
+        label="Playback position"
+        value={playerPositionS}
+        maxValue={durationS}
+        valueText={formatTimer(playerPositionS)}
+        gesture={gesture}
+        onStep={(direction) => skipBy(direction * SKIP_INTERVAL_S)}
+        onLayout={handleLayout}
+        className="-my-2 h-11 justify-center"
+      >
+        <View className="h-1.5 rounded-full bg-edge">
+          <View className="h-1.5 rounded-full bg-accent" style={{ width: `${percent}%` }} />
         </View>
-      </GestureDetector>
+        <View className="absolute -ml-2.5 h-5 w-5 rounded-full bg-accent" style={{ left: `${percent}%` }} />
+      </SliderArea>
       <View className="flex-row items-center justify-between">
         <AppText variant="numberSmall" tone={draggedPositionS === null ? 'secondary' : 'accent'}>
           {formatTimer(positionS)}

@@ -42,7 +42,9 @@ export function UpNextRow({ episode, onPress, onMove }: UpNextRowProps): ReactNo
     // Below the scroll view's touch slop, so that the handle wins.
     minDistance: 1,
     onUpdate: ({ translationY }) => offsetY.set(translationY),
-    onDeactivate: ({ translationY }) => scheduleOnRN(onMove, Math.round(translationY / (height + ROW_GAP))),
+    onDeactivate: ({ translationY, canceled }) => {
+      if (!canceled) scheduleOnRN(onMove, Math.round(translationY / (height + ROW_GAP)));
+    },
     onFinalize: () => offsetY.set(0),
   });
 

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 
 export interface FieldProps {
   label: string;
@@ -11,21 +12,16 @@ export interface FieldProps {
 
 /** The label above a form control and the hint or error below it. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
-  const note = error ?? hint;
   return (
     <View className="gap-2">
       <AppText variant="overline" tone="secondary" className="px-1">
         {label}
       </AppText>
       {children}
-      {note !== undefined && (
-        <AppText
-          variant="caption"
-          tone={error ? 'danger' : 'secondary'}
-          role={error ? 'alert' : undefined}
-          className="px-1"
-        >
-          {note}
+      {error !== undefined && <ErrorText message={error} className="px-1" />}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="caption" tone="secondary" className="px-1">
+          {hint}
         </AppText>
       )}
     </View>

@@ -9,6 +9,8 @@ const THUMB_TRAVEL = 20;
 
 interface SwitchProps {
   label: string;
+  /** Read by screen readers after the label and the state. */
+  description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
@@ -17,6 +19,7 @@ interface SwitchProps {
 /** A switch whose visible label, passed as `children`, is part of the touch target. */
 export function Switch({
   label,
+  description,
   value,
   onChange,
   isDisabled,
@@ -32,6 +35,7 @@ export function Switch({
       role="switch"
       aria-checked={value}
       aria-label={label}
+      accessibilityHint={description}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
       className={className}
@@ -46,15 +50,10 @@ export function Switch({
   );
 }
 
-export function SwitchRow({
-  description,
-  icon,
-  tone,
-  ...switchProps
-}: SwitchProps & RowContentProps): ReactNode {
+export function SwitchRow({ icon, tone, ...switchProps }: SwitchProps & RowContentProps): ReactNode {
   return (
     <Switch {...switchProps} className={ROW_CLASSES}>
-      <RowContent label={switchProps.label} description={description} icon={icon} tone={tone} />
+      <RowContent label={switchProps.label} description={switchProps.description} icon={icon} tone={tone} />
     </Switch>
   );
 }
