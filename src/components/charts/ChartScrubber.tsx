@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { View } from 'react-native';
+import { usePanGesture } from 'react-native-gesture-handler';
 import { clamp } from '@/utils/math';
+import { SLIDER_DEAD_ZONE_PX, SliderArea } from '../ui/SliderArea';
 import { findNearestIndex, type ChartPoint, type ChartScale } from './chartGeometry';
 
-/** A drag that first travels this far vertically scrolls the screen instead. */
-const DRAG_THRESHOLD = 8;
 /** Screen readers cross the chart in this many swipes. */
 const ACCESSIBILITY_STEP_COUNT = 20;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartScrubberProps<Point> {
   label: string;
@@ -34,16 +32,16 @@ export function ChartScrubber<Point extends ChartPoint>({
     onScrub(points[findNearestIndex(points, scale.getDataX(x))]);
   }
 
-  function selectAdjacentPoint({ nativeEvent }: AccessibilityActionEvent): void {
+  function selectAdjacentPoint(direction: number): void {
     const stride = Math.ceil(points.length / ACCESSIBILITY_STEP_COUNT);
-    const index = selectedIndex + (nativeEvent.actionName === 'increment' ? stride : -stride);
+    const index = selectedIndex + direction * stride;
     onScrub(points[clamp(index, 0, points.length - 1)]);
   }
 
   const gesture = usePanGesture({
     runOnJS: true,
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    activeOffsetX: SLIDER_DEAD_ZONE_PX,
+    failOffsetY: SLIDER_DEAD_ZONE_PX,
     onBegin: selectTouchedPoint,
     onUpdate: selectTouchedPoint,
     onFinalize: () => onScrub(null),
@@ -51,21 +49,15 @@ export function ChartScrubber<Point extends ChartPoint>({
 
   return (
     <View className="absolute inset-0">
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          collapsable={false}
-          role="slider"
-          aria-label={label}
-          aria-valuemin={0}
-          aria-valuemax={points.length - 1}
-          aria-valuenow={selectedIndex}
-          aria-valuetext={valueText}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={selectAdjacentPoint}
-          style={StyleSheet.absoluteFill}
-        />
-      </GestureDetector>
+      <SliderArea
+        label={label}
+        value={selectedIndex}
+        maxValue={points.length - 1}
+        valueText={valueText}
+        gesture={gesture}
+        onStep={selectAdjacentPoint}
+        className="flex-1"
+      />
     </View>
   );
 }

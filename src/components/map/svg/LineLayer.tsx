@@ -34,7 +34,8 @@ export function LineLayer({ frame, lines }: { frame: MapFrame; lines: readonly M
   return (
     <Svg width={frame.width} height={frame.height} style={StyleSheet.absoluteFill}>
       {lines.map(({ id, kind, points }) => (
-        <LinePath key={id} frame={frame} kind={kind} points={points} />
+        // On iOS a path keeps a dash pattern whose prop is removed, so a new kind needs a new path.
+        <LinePath key={`${id}:${kind}`} frame={frame} kind={kind} points={points} />
       ))}
     </Svg>
   );

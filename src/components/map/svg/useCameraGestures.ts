@@ -12,8 +12,11 @@ import type { MapSize } from '@/domain/map/types';
 import { convertToMapCamera, moveCamera, zoomCamera, type WorldCamera } from '@/domain/map/worldCamera';
 import type { MapViewProps } from '@/ports/maps';
 
-/** More than a marker's drag needs, so that dragging a waypoint never pans the map. */
-const MIN_PAN_DISTANCE_PX = 10;
+/**
+ * More than a marker's drag needs, so that dragging a waypoint never pans the map. Less than Android's touch
+ * slop of 8, beyond which a scroll view around the map takes the touch.
+ */
+const MIN_PAN_DISTANCE_PX = 7;
 /** Above this speed, a released drag glides on for as far as it would travel in `GLIDE_TIME_S`. */
 const MIN_GLIDE_SPEED_PX_PER_S = 300;
 const GLIDE_TIME_S = 0.11;
