@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getQueuedIds, playEpisodes } from '../factories/player';
 import { openTestServices } from '../openTestServices';
 import { renderApp } from '../renderApp';
@@ -68,4 +68,13 @@ it('resumes on Retry after a playback error', async () => {
   await pressButton('Retry');
 
   expect(fakes.audioPlayer.isPlaying).toBe(true);
+});
+
+it('lets a screen reader move the position forward by 30 s', async () => {
+  const { fakes } = await renderPlayer();
+  const slider = await screen.findByRole('adjustable', { name: 'Playback position' });
+
+  await fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  await waitFor(() => expect(fakes.audioPlayer.positionS).toBe(30));
 });

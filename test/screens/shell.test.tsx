@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { AppRoot } from '@/components/root/AppRoot';
 import { launchServices } from '@/services/launcher';
@@ -31,4 +31,16 @@ it('opens the app on Retry after the database failed to open', async () => {
   expect(await screen.findByText('App content')).toBeVisible();
   const launch = launcher.store.getState();
   if (launch.status === 'ready') await launch.services.lifecycle.stop();
+});
+
+it('opens a screen once on a double tap', async () => {
+  const { services } = await openTestServices();
+  await renderApp(services, '/settings');
+  const privacyRow = await screen.findByRole('button', { name: 'Privacy' });
+
+  await fireEvent.press(privacyRow);
+  await fireEvent.press(privacyRow);
+  await userEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeVisible();
 });

@@ -19,7 +19,7 @@ export function HistoryRow({ message, today }: { message: CoachMessageSummary; t
   const { id, dayKey, kind, readinessScore, headline } = message;
   return (
     <PressableCard
-      onPress={() => router.push(`/coach/message/${id}`)}
+      onPress={() => router.navigate(`/coach/message/${id}`)}
       isPadded={false}
       className="flex-row items-center gap-3 p-3"
     >

@@ -25,7 +25,7 @@ function InputCard({ label, trend, value, detail, contribution }: InputDescripti
   return (
     <PressableCard
       aria-label={`${label}: ${valueText}, ${detail}${pointsText}`}
-      onPress={() => router.push(`/coach/trend/${trend}`)}
+      onPress={() => router.navigate(`/coach/trend/${trend}`)}
       isPadded={false}
       containerClassName="flex-1"
       className="px-3 py-2.5"

@@ -82,7 +82,7 @@ export function SuggestedRoutes(props: SuggestedRoutesProps): ReactNode {
                   icon="map"
                   label="Plan a route"
                   description="No saved route is close to this distance."
-                  onPress={() => router.push('/planner')}
+                  onPress={() => router.navigate('/planner')}
                 />
               )}
             </RowGroup>

@@ -20,7 +20,11 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
       footer={
         <View>
           <Button label="Get started" onPress={onContinue} />
-          <TextButton label="Restore from export" tone="secondary" onPress={() => router.push('/restore')} />
+          <TextButton
+            label="Restore from export"
+            tone="secondary"
+            onPress={() => router.navigate('/restore')}
+          />
         </View>
       }
     >

@@ -15,7 +15,7 @@ export function OfflineMapsHint({ center }: { center: Coordinate }): ReactNode {
   return (
     <PressableArea
       aria-label={HINT}
-      onPress={() => router.push('/offline-maps')}
+      onPress={() => router.navigate('/offline-maps')}
       className="max-w-full flex-row items-center gap-2 self-center rounded-full border border-edge bg-surface pl-4 pr-3"
     >
       <Icon name="map" size={16} tone="info" />

@@ -50,7 +50,7 @@ export function RouteToolsSheet({ editor, onShowWaypoint, onClose }: RouteToolsS
       tone: 'info',
       label: 'Offline maps',
       description: 'Add paths to see and snap to',
-      onPress: () => router.push('/offline-maps'),
+      onPress: () => router.navigate('/offline-maps'),
     },
     hasWaypoints && {
       icon: 'trash',

@@ -31,7 +31,7 @@ export function FillMyRunRow({ durationS }: FillMyRunRowProps): ReactNode {
         description="Download episodes in Podcasts first"
         onPress={() => {
           reset();
-          router.push('/podcasts');
+          router.navigate('/podcasts');
         }}
       />
     );

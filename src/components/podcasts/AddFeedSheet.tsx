@@ -25,7 +25,7 @@ export function AddFeedSheet({ onClose }: { onClose: () => void }): ReactNode {
       onSuccess({ feedId, isNew }) {
         if (!isNew) showToast('You already have this podcast', 'info');
         onClose();
-        router.push(`/podcasts/${feedId}`);
+        router.navigate(`/podcasts/${feedId}`);
       },
       onError: (error) =>
         setError('url', { message: getErrorMessage(error, "Couldn't save that podcast. Try again.") }),

@@ -26,7 +26,7 @@ export function ActiveRun({ run }: { run: RunSnapshot }): ReactNode {
   const hasRoomForPlayer = !isCompact || !hasNotice(run);
 
   return (
-    <Screen>
+    <Screen ignoresKeyboard>
       <View onLayout={handleLayout} className="flex-1" style={{ paddingBottom }}>
         <RunTopBar
           run={run}

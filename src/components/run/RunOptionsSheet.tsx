@@ -12,11 +12,6 @@ export function RunOptionsSheet({ onClose }: { onClose: () => void }): ReactNode
   const [gpsMode, setGpsMode] = useProfileSetting('gpsMode');
   const { sensorStatusText } = useDeviceStatusTexts();
 
-  function openScreen(path: '/podcasts' | '/heart-rate-sensor'): void {
-    onClose();
-    router.navigate(path);
-  }
-
   return (
     <Sheet title="Run options" onClose={onClose}>
       <RowGroup>
@@ -40,9 +35,9 @@ export function RunOptionsSheet({ onClose }: { onClose: () => void }): ReactNode
           tone="danger"
           label="Heart-rate sensor"
           value={sensorStatusText}
-          onPress={() => openScreen('/heart-rate-sensor')}
+          onPress={() => router.navigate('/heart-rate-sensor')}
         />
-        <ListRow icon="mic" tone="info" label="Podcasts" onPress={() => openScreen('/podcasts')} />
+        <ListRow icon="mic" tone="info" label="Podcasts" onPress={() => router.navigate('/podcasts')} />
       </RowGroup>
     </Sheet>
   );

@@ -36,9 +36,14 @@ export function CoachSettings(): ReactNode {
           icon="heart"
           label="Heart-rate sensor"
           value={sensorStatusText}
-          onPress={() => router.push('/heart-rate-sensor')}
+          onPress={() => router.navigate('/heart-rate-sensor')}
         />
-        <ListRow icon="watch" label="Watch" value={watchStatusText} onPress={() => router.push('/watch')} />
+        <ListRow
+          icon="watch"
+          label="Watch"
+          value={watchStatusText}
+          onPress={() => router.navigate('/watch')}
+        />
         <SwitchRow
           icon="notifications"
           label="Morning notification"

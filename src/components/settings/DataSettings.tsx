@@ -32,9 +32,9 @@ export function DataSettings(): ReactNode {
           icon="share"
           label="Export all data"
           description="Your only backup: nothing goes to a cloud"
-          onPress={() => router.push('/export')}
+          onPress={() => router.navigate('/export')}
         />
-        <ListRow icon="download" label="Restore from export" onPress={() => router.push('/restore')} />
+        <ListRow icon="download" label="Restore from export" onPress={() => router.navigate('/restore')} />
         <ListRow
           icon="trash"
           tone="danger"

@@ -11,14 +11,14 @@ export function LibrarySettings(): ReactNode {
         tone="info"
         label="Podcasts"
         description="Shows, downloads and audio files"
-        onPress={() => router.push('/podcasts')}
+        onPress={() => router.navigate('/podcasts')}
       />
       <ListRow
         icon="layers"
         tone="info"
         label="Offline maps"
         description="Paths under your routes, without a signal"
-        onPress={() => router.push('/offline-maps')}
+        onPress={() => router.navigate('/offline-maps')}
       />
     </RowGroup>
   );

@@ -19,7 +19,7 @@ export default function CoachScreen(): ReactNode {
         overline={formatLongDate(getDayStart(today))}
         title="Coach"
         trailing={
-          <IconButton icon="time-outline" label="History" onPress={() => router.push('/coach/history')} />
+          <IconButton icon="time-outline" label="History" onPress={() => router.navigate('/coach/history')} />
         }
       />
       <QueryState

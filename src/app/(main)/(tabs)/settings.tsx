@@ -26,8 +26,8 @@ export default function SettingsScreen(): ReactNode {
       <DataSettings />
       <Section title="Farstride">
         <RowGroup>
-          <ListRow icon="lock-closed" label="Privacy" onPress={() => router.push('/privacy')} />
-          <ListRow icon="information-circle" label="About" onPress={() => router.push('/about')} />
+          <ListRow icon="lock-closed" label="Privacy" onPress={() => router.navigate('/privacy')} />
+          <ListRow icon="information-circle" label="About" onPress={() => router.navigate('/about')} />
         </RowGroup>
       </Section>
     </ScrollScreen>
