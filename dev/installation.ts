@@ -3,6 +3,7 @@ import { DATA_TOPICS } from '@/services/core/dataChanges';
 import { resetDevStores } from './createDevStore';
 import { DEMO_PROFILE } from './demoProfile';
 import { DEV_FEATURES } from './features';
+import { seedLargeData } from './largeData';
 
 /** The local storage key of the preset to install at the next load, or of `installed` once that is done. */
 const INSTALLATION_KEY = 'farstride.dev.installation';
@@ -12,6 +13,7 @@ const PRESETS = {
   fresh: { hasDemoData: false, isOnboarded: false },
   empty: { hasDemoData: false, isOnboarded: true },
   demo: { hasDemoData: true, isOnboarded: true },
+  large: { hasDemoData: true, isOnboarded: true },
 };
 
 export type InstallationPreset = keyof typeof PRESETS;
@@ -28,6 +30,7 @@ export async function applyPendingPreset(services: Services): Promise<void> {
   if (PRESETS[name].hasDemoData) {
     for (const feature of DEV_FEATURES) await feature.seedDemoData?.(services);
   }
+  if (name === 'large') await seedLargeData(services);
   if (PRESETS[name].isOnboarded) {
     for (const feature of DEV_FEATURES) await feature.grantPermissions?.(services);
     await services.settings.createProfile(DEMO_PROFILE);

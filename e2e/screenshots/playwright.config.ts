@@ -10,7 +10,7 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testMatch: '*.screens.ts',
-  outputDir: '../../output/e2e',
+  outputDir: '../../output/screenshot-failures',
   timeout: 300_000,
   projects: (['dark', 'light'] as const).flatMap((colorScheme) =>
     VIEWPORTS.map((viewport) => ({
