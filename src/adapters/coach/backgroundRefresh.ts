@@ -3,7 +3,7 @@ import * as TaskManager from 'expo-task-manager';
 import type { BackgroundRefresh } from '@/ports/coach';
 import { withTimeout } from '@/utils/async';
 import { logError } from '@/utils/errors';
-import { createEventQueue } from '../run/notifications/eventQueue';
+import { createEventQueue } from '../shared/eventQueue';
 
 const TASK_NAME = 'morning-refresh';
 const MINIMUM_INTERVAL_MIN = 120;

@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import BleManager, { BleState } from 'react-native-ble-manager';
 import type { BluetoothAccess, HeartRateSensor } from '@/ports/health';
-import { getUngrantedStatus, hasShownPrompt, recordPrompt } from '../permissions/promptHistory';
+import { getUngrantedStatus, hasShownPrompt, recordPrompt } from '../shared/promptHistory';
 
 /** Before Android 12, scanning needs the location permission instead of the Bluetooth ones. */
 const BLUETOOTH_PERMISSIONS_API_LEVEL = 31;

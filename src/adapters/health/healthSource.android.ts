@@ -11,7 +11,7 @@ import {
 } from 'react-native-health-connect';
 import type { AppStateMonitor } from '@/ports/core';
 import type { HealthAccess, HealthSource } from '@/ports/health';
-import { getUngrantedStatus, recordPrompt } from '../permissions/promptHistory';
+import { getUngrantedStatus, recordPrompt } from '../shared/promptHistory';
 import { readHeartRates, readMeasurements, readSleep } from './healthConnectRecords.android';
 
 const PLAY_STORE_URL = 'market://details?id=com.google.android.apps.healthdata';

@@ -2,7 +2,7 @@ import '@test/mocks/asyncStorage';
 import { bleNativeModule } from '@test/mocks/bleNativeModule';
 import { PermissionsAndroid } from 'react-native';
 import { TimeoutError } from '@/utils/async';
-import { recordPrompt } from '../permissions/promptHistory';
+import { recordPrompt } from '../shared/promptHistory';
 import { createHeartRateSensor } from './heartRateSensor';
 
 const DEVICE_ID = 'sensor-1';

@@ -3,7 +3,7 @@ import type { Fix } from '@/domain/recording/types';
 import type { LocationAccess } from '@/ports/run';
 import type { Unsubscribe } from '@/utils/emitter';
 import { logError } from '@/utils/errors';
-import { convertPermission } from '../permissions/expoPermission';
+import { convertPermission } from '../shared/expoPermission';
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,

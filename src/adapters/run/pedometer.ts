@@ -2,7 +2,7 @@ import { Pedometer as ExpoPedometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 import type { Pedometer } from '@/ports/run';
 import { logError } from '@/utils/errors';
-import { convertPermission } from '../permissions/expoPermission';
+import { convertPermission } from '../shared/expoPermission';
 
 export const pedometer: Pedometer = {
   getPermission: async () => convertPermission(await ExpoPedometer.getPermissionsAsync()),

@@ -8,8 +8,8 @@ import notifee, {
 import type { AppStateMonitor, PermissionStatus } from '@/ports/core';
 import type { Notifications, RunNotificationAction } from '@/ports/notifications';
 import { logError } from '@/utils/errors';
-import { getUngrantedStatus, recordPrompt } from '../../permissions/promptHistory';
-import { createEventQueue } from './eventQueue';
+import { createEventQueue } from '../../shared/eventQueue';
+import { getUngrantedStatus, recordPrompt } from '../../shared/promptHistory';
 import { ACTION_TITLES, createAndroidAction, prepareNotification } from './notificationOptions';
 import { createRunStatusService } from './runStatusService';
 
