@@ -21,12 +21,13 @@ export interface FileStorage {
   deleteFile(path: string): Promise<void>;
   /** Does nothing when the directory does not exist. */
   deleteDirectory(path: string): Promise<void>;
-  /** Deletes every stored file and the contents of the cache directory. Databases stay. */
+  /** Deletes every stored file and every cached file. Databases and bundled assets stay. */
   deleteAllFiles(): Promise<void>;
 }
 
 /** A file from outside the app. Nothing is read until `readBytes` or `copyTo` is called. */
 export interface ExternalFile {
+  /** Empty when another app passed a URI that contains no file name. */
   name: string;
   sizeBytes: number;
   /** A `range` that passes the end of the file returns fewer bytes. */
@@ -45,9 +46,8 @@ export interface FilePicker {
 }
 
 export interface FileType {
+  /** Used on Android. iOS reads the type from the file's extension. */
   mimeType: string;
-  /** iOS uniform type identifier. */
-  uti?: string;
 }
 
 export interface ShareSheet {

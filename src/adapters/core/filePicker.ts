@@ -30,6 +30,7 @@ export const filePicker: FilePicker = {
 
   async openFile(uri) {
     const file = new File(uri);
-    return createExternalFile(file, file.name);
+    // A content URI often ends in a row id instead of the file's name.
+    return createExternalFile(file, file.extension ? file.name : '');
   },
 };

@@ -9,6 +9,9 @@ import {
   readFileBytes,
 } from './storedFiles';
 
+/** On Android, expo-asset copies the fonts and the place index to the cache, once for each launch. */
+const ASSET_COPY_PREFIX = 'ExponentAsset-';
+
 export const fileStorage: FileStorage = {
   getUri: async (path) => getStoredFile(path).uri,
 
@@ -39,8 +42,11 @@ export const fileStorage: FileStorage = {
   deleteDirectory: async (path) => deleteIfExists(getStoredDirectory(path)),
 
   async deleteAllFiles() {
-    for (const directory of [getStoredDirectory(), getInboxDirectory(), Paths.cache]) {
-      if (directory.exists) directory.list().forEach(deleteIfExists);
+    const directories = [getStoredDirectory(), getInboxDirectory(), Paths.cache].filter(
+      ({ exists }) => exists,
+    );
+    for (const entry of directories.flatMap((directory) => directory.list())) {
+      if (!entry.name.startsWith(ASSET_COPY_PREFIX)) deleteIfExists(entry);
     }
   },
 };

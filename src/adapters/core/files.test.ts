@@ -1,18 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
-import { shareSheet } from './shareSheet';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const CONTENT = Uint8Array.of(1, 2, 3, 4);
 
-async function createFile(directory: Directory) {
+async function createFile(directory: Directory, name = 'route.gpx') {
   directory.create({ intermediates: true, idempotent: true });
-  const file = new File(directory, 'route.gpx');
+  const file = new File(directory, name);
   await file.write(CONTENT);
   return file;
 }
@@ -36,6 +33,32 @@ describe('file storage', () => {
     expect(await fileStorage.getFileSize('missing.mp3')).toBeNull();
   });
 
+  it.each([
+    ['Hill [v2].gpx', 'Hill%20%5Bv2%5D.gpx'],
+    ['10% ^ {1}.gpx', '10%25%20%5E%20%7B1%7D.gpx'],
+    ['🏃.gpx', '%F0%9F%8F%83.gpx'],
+  ])('escapes the file name %s in its URI', async (name, expectedSegment) => {
+    const uri = await fileStorage.getUri(`shared/${name}`);
+
+    expect(uri.split('/').slice(-3)).toEqual(['files', 'shared', expectedSegment]);
+  });
+
+  it('deletes stored files with all files', async () => {
+    await fileStorage.writeBytes('audio/episode.mp3', CONTENT);
+
+    await fileStorage.deleteAllFiles();
+
+    expect(await fileStorage.getFileSize('audio/episode.mp3')).toBeNull();
+  });
+
+  it('keeps the cached copy of a bundled asset when deleting all files', async () => {
+    const assetCopy = await createFile(Paths.cache, 'ExponentAsset-0a1b.db');
+
+    await fileStorage.deleteAllFiles();
+
+    expect(assetCopy.exists).toBe(true);
+  });
+
   it('deletes cached imports with all files', async () => {
     const cachedFile = await createFile(new Directory(Paths.cache, 'DocumentPicker'));
 
@@ -52,6 +75,13 @@ describe('file picker', () => {
     expect(await filePicker.pickFile()).toBeNull();
   });
 
+  it.each([
+    ['content://files/Download%2FHill%20%5Bv2%5D.gpx', 'Hill [v2].gpx'],
+    ['content://media/external/downloads/1042', ''],
+  ])('names the file at %s "%s"', async (uri, expectedName) => {
+    expect((await filePicker.openFile(uri)).name).toBe(expectedName);
+  });
+
   it('deletes the temporary copy on release', async () => {
     const copy = await createFile(new Directory(Paths.document, 'Inbox'));
 
@@ -66,17 +96,5 @@ describe('file picker', () => {
     await (await filePicker.openFile(original.uri)).release();
 
     expect(original.exists).toBe(true);
-  });
-});
-
-it('shares a stored file by its file URI and type', async () => {
-  await shareSheet.shareFile('shared/route.gpx', {
-    mimeType: 'application/gpx+xml',
-    uti: 'com.topografix.gpx',
-  });
-
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\/shared\/route\.gpx$/), {
-    mimeType: 'application/gpx+xml',
-    UTI: 'com.topografix.gpx',
   });
 });

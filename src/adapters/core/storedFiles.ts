@@ -4,12 +4,19 @@ import type { ByteRange } from '@/ports/files';
 /** Below Documents, beside expo-sqlite's `SQLite` directory. */
 const ROOT_DIRECTORY_NAME = 'files';
 
+/** expo-file-system leaves characters such as brackets unescaped, and its Android side rejects them. */
+function getStoredUri(path: string): string {
+  return [Paths.join(Paths.document, ROOT_DIRECTORY_NAME), ...path.split('/').map(encodeURIComponent)].join(
+    '/',
+  );
+}
+
 export function getStoredDirectory(path = ''): Directory {
-  return new Directory(Paths.document, ROOT_DIRECTORY_NAME, path);
+  return new Directory(getStoredUri(path));
 }
 
 export function getStoredFile(path: string): File {
-  return new File(Paths.document, ROOT_DIRECTORY_NAME, path);
+  return new File(getStoredUri(path));
 }
 
 /** Returns the file at `path` after creating its parent directories. */
