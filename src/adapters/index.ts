@@ -20,6 +20,6 @@ export function createAdapters(): Adapters {
     ...createHealthAdapters(core, run.notifications),
     ...createMapAdapters(),
     ...createPlannerAdapters(),
-    ...createPodcastAdapters(core),
+    ...createPodcastAdapters(),
   };
 }

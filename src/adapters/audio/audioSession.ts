@@ -1,56 +1,65 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
-import type { CueAudioSession } from '@/ports/audio';
-import { logError } from '@/utils/errors';
-
-/** iOS deactivates the session 100 ms after the last player pauses. */
-const DEACTIVATION_DELAY_MS = 300;
 
 type SessionUser = 'cue' | 'track_change';
 
+/** Lock-screen controls need `doNotMix`. */
+type InterruptionMode = 'doNotMix' | 'duckOthers';
+
 /**
- * expo-audio keeps the session active, and holds Android's audio focus, only while a player plays.
- * Speech is not a player, so a silent clip loops for as long as the session is needed.
+ * expo-audio activates the iOS session, and takes Android's audio focus, only for a player. Speech and the
+ * gap between two tracks have none, so a silent clip loops from `acquire` until the last `release`.
  */
-export interface SilentLoop {
-  start(user: SessionUser): void;
-  stop(user: SessionUser): void;
+export interface AudioSession {
+  acquire(user: SessionUser): void;
+  release(user: SessionUser): void;
+  isAcquiredBy(user: SessionUser): boolean;
+  setMode(mode: InterruptionMode): Promise<void>;
 }
 
-export function createSilentLoop(): SilentLoop {
+function playSilence(): AudioPlayer {
+  // Without `keepAudioSessionActive`, iOS deactivates the session while the clip is still loading.
+  const player = createAudioPlayer(require('@assets/audio/silence.wav'), { keepAudioSessionActive: true });
+  player.loop = true;
+  player.play();
+  return player;
+}
+
+export function createAudioSession(): AudioSession {
   const users = new Set<SessionUser>();
-  let player: AudioPlayer | undefined;
+  let silentPlayer: AudioPlayer | undefined;
+  let currentMode: InterruptionMode | undefined;
+
   return {
-    start(user) {
+    isAcquiredBy: (user) => users.has(user),
+
+    acquire(user) {
       users.add(user);
-      player ??= createAudioPlayer(require('@assets/audio/silence.wav'), { updateInterval: 60_000 });
-      player.loop = true;
-      player.play();
+      silentPlayer ??= playSilence();
     },
-    stop(user) {
-      if (users.delete(user) && users.size === 0) player?.pause();
-    },
-  };
-}
 
-/** Lock-screen controls need `doNotMix`. The native side does not merge modes, so every field is passed. */
-export function setInterruptionMode(interruptionMode: 'doNotMix' | 'duckOthers'): Promise<void> {
-  return setAudioModeAsync({ interruptionMode, playsInSilentMode: true, shouldPlayInBackground: true });
-}
-
-export function createCueAudioSession(silentLoop: SilentLoop): CueAudioSession {
-  let restoreTimer: ReturnType<typeof setTimeout> | undefined;
-  return {
-    async activate() {
-      clearTimeout(restoreTimer);
-      await setInterruptionMode('duckOthers');
-      silentLoop.start('cue');
+    release(user) {
+      users.delete(user);
+      if (users.size > 0) return;
+      // On Android, a paused player keeps a media session, which would receive the headset's Play button.
+      silentPlayer?.release();
+      silentPlayer = undefined;
     },
-    async deactivate() {
-      silentLoop.stop('cue');
-      // A paused podcast needs `doNotMix` again, but setting it on an active session would stop other apps.
-      restoreTimer = setTimeout(() => {
-        setInterruptionMode('doNotMix').catch((error) => logError('setInterruptionMode', error));
-      }, DEACTIVATION_DELAY_MS);
+
+    async setMode(mode) {
+      // On Android, each call also switches the speakerphone on, which can affect a phone call.
+      if (mode === currentMode) return;
+      currentMode = mode;
+      try {
+        // The native side does not merge modes, so every field is passed.
+        await setAudioModeAsync({
+          interruptionMode: mode,
+          playsInSilentMode: true,
+          shouldPlayInBackground: true,
+        });
+      } catch (error) {
+        currentMode = undefined;
+        throw error;
+      }
     },
   };
 }

@@ -2,7 +2,7 @@ import { createAudioPlayer, type AudioPlayer as NativePlayer, type AudioStatus }
 import { SKIP_INTERVAL_S } from '@/domain/player/playback';
 import type { AudioPlayer, AudioPlayerEvent } from '@/ports/audio';
 import { createEmitter } from '@/utils/emitter';
-import { setInterruptionMode, type SilentLoop } from './audioSession';
+import type { AudioSession } from './audioSession';
 
 const STATUS_INTERVAL_MS = 1000;
 
@@ -16,6 +16,10 @@ const LOCK_SCREEN_OPTIONS = {
 type TrackState =
   | { type: 'empty' | 'seeking' | 'ready' }
   | { type: 'loading'; resolve: () => void; reject: (error: Error) => void };
+
+interface PodcastPlayer extends AudioPlayer {
+  hasTrack: () => boolean;
+}
 
 function convertStatus(status: AudioStatus): AudioPlayerEvent {
   if (status.error) return { type: 'failed' };
@@ -31,20 +35,32 @@ function convertStatus(status: AudioStatus): AudioPlayerEvent {
 }
 
 /** One native player serves every track, so Android's playback service survives a change in the background. */
-export function createPodcastPlayer(silentLoop: SilentLoop): AudioPlayer {
+export function createPodcastPlayer(session: AudioSession, userAgent: string): PodcastPlayer {
   const events = createEmitter<AudioPlayerEvent>();
   let nativePlayer: NativePlayer | undefined;
   let trackState: TrackState = { type: 'empty' };
   let rate = 1;
   let volume = 1;
+  let isTrackFinished = false;
+
+  /** iOS can refuse to reactivate a non-mixing session in the background, so it is held until audio plays. */
+  function updateSession({ didJustFinish, playing }: AudioStatus): void {
+    if (didJustFinish) {
+      isTrackFinished = true;
+      session.acquire('track_change');
+    } else if (playing && !isTrackFinished) {
+      session.release('track_change');
+    }
+  }
 
   function handleStatus(status: AudioStatus): void {
     if (trackState.type === 'loading') {
       if (status.error) trackState.reject(new Error(`Track failed to load: ${status.error}`));
       else if (status.isLoaded && getNativePlayer().isLoaded) trackState.resolve();
     } else if (trackState.type === 'ready') {
-      // iOS can refuse to reactivate a non-mixing session in the background, so it stays active until the next track.
-      if (status.didJustFinish) silentLoop.start('track_change');
+      updateSession(status);
+      // After a phone call, iOS resumes at rate 1.
+      if (status.playing && status.playbackRate !== rate) applyRate();
       events.emit(convertStatus(status));
     }
   }
@@ -67,29 +83,34 @@ export function createPodcastPlayer(silentLoop: SilentLoop): AudioPlayer {
     return getNativePlayer().seekTo(positionS, 0, 0);
   }
 
+  function applyRate(): void {
+    nativePlayer?.setPlaybackRate(rate, 'high');
+  }
+
   function pause(): void {
     nativePlayer?.pause();
-    silentLoop.stop('track_change');
+    session.release('track_change');
   }
 
   return {
     subscribe: events.subscribe,
     seekTo,
     pause,
+    hasTrack: () => trackState.type !== 'empty',
 
     async load({ uri, title, artist, artworkUri }, startPositionS) {
       const player = getNativePlayer();
       await new Promise<void>((resolve, reject) => {
         replaceTrackState({ type: 'loading', resolve, reject });
         player.pause();
-        player.replace({ uri });
+        player.replace({ uri, headers: { 'User-Agent': userAgent } });
       });
       const seekingState: TrackState = { type: 'seeking' };
       trackState = seekingState;
-      await seekTo(startPositionS);
+      await Promise.all([seekTo(startPositionS), session.setMode('doNotMix')]);
       if (trackState !== seekingState) throw new Error('Track was replaced while seeking');
 
-      player.setPlaybackRate(rate, 'high');
+      applyRate();
       player.volume = volume;
       player.setActiveForLockScreen(
         true,
@@ -107,17 +128,17 @@ export function createPodcastPlayer(silentLoop: SilentLoop): AudioPlayer {
     },
 
     async play() {
+      isTrackFinished = false;
       // Starting first keeps a `pause` that follows at once from being overtaken.
       getNativePlayer().play();
-      silentLoop.stop('track_change');
-      await setInterruptionMode('doNotMix');
+      await session.setMode('doNotMix');
     },
 
     getPositionS: () => nativePlayer?.currentTime ?? 0,
 
     setRate(newRate) {
       rate = newRate;
-      nativePlayer?.setPlaybackRate(rate, 'high');
+      applyRate();
     },
 
     setVolume(newVolume) {

@@ -1,10 +1,8 @@
-import type { CoreAdapters } from '@/ports/core';
 import type { PodcastAdapters } from '@/ports/podcasts';
+import { USER_AGENT } from '../shared/appIdentity';
 import { createFeedClient } from './feedClient';
 import { createFileDownloader } from './fileDownloader';
 
-export function createPodcastAdapters({ system }: CoreAdapters): PodcastAdapters {
-  // Some hosts refuse the default user agents of HTTP libraries.
-  const userAgent = `Farstride/${system.appVersion}`;
-  return { feedClient: createFeedClient(userAgent), fileDownloader: createFileDownloader(userAgent) };
+export function createPodcastAdapters(): PodcastAdapters {
+  return { feedClient: createFeedClient(USER_AGENT), fileDownloader: createFileDownloader(USER_AGENT) };
 }
