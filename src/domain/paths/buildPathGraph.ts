@@ -1,9 +1,9 @@
 import { RADIANS_PER_DEGREE } from '../geo/coordinate';
+import { getWayCoordinate } from '../ways/wayPoints';
 import {
   COST_FACTORS,
   countPoints,
   findComponent,
-  getPointCoordinate,
   NO_ARC,
   type PathGraph,
   type PointArrays,
@@ -70,53 +70,49 @@ function findJunctions({ latitudesE7, longitudesE7 }: PointArrays): Junctions {
   return { pointNodes, junctionFlags };
 }
 
-function addEdge(graph: PathGraph, pointNodes: Int32Array, startPoint: number, endPoint: number): void {
-  const { firstArcs, nextArcs, arcEndNodes, arcEndPoints, arcCosts, pointCosts } = graph;
-  const startNode = pointNodes[startPoint];
-  const endNode = pointNodes[endPoint];
-  const forwardArc = graph.arcCount;
-  const backwardArc = forwardArc + 1;
-  const cost = pointCosts[endPoint] - pointCosts[startPoint];
-  graph.arcCount += 2;
-
-  arcEndNodes[forwardArc] = endNode;
-  arcEndPoints[forwardArc] = endPoint;
-  arcCosts[forwardArc] = cost;
-  nextArcs[forwardArc] = firstArcs[startNode];
-  firstArcs[startNode] = forwardArc;
-
-  arcEndNodes[backwardArc] = startNode;
-  arcEndPoints[backwardArc] = startPoint;
-  arcCosts[backwardArc] = cost;
-  nextArcs[backwardArc] = firstArcs[endNode];
-  firstArcs[endNode] = backwardArc;
-
-  graph.componentParents[findComponent(graph, endNode)] = findComponent(graph, startNode);
-}
-
 /** Adds the edges of `ways`, whose points start at `pointOffset` in the graph's arrays. */
 function addWays(graph: PathGraph, junctions: Junctions, ways: WaySet, pointOffset: number): void {
-  const { latitudesE7, longitudesE7, lonScale, pointCosts } = graph;
+  const { latitudesE7, longitudesE7, lonScale, pointCosts, componentParents } = graph;
+  const { edgeClasses, firstArcs, nextArcs, arcEndNodes, arcEndPoints, arcCosts } = graph;
   const { pointNodes, junctionFlags } = junctions;
-  const { wayStarts } = ways;
+  const { wayStarts, wayClasses } = ways;
+  let { arcCount } = graph;
 
-  ways.wayClasses.forEach((wayClass, wayIndex) => {
+  function addArc(startNode: number, endNode: number, endPoint: number, cost: number): void {
+    const arc = arcCount++;
+    arcEndNodes[arc] = endNode;
+    arcEndPoints[arc] = endPoint;
+    arcCosts[arc] = cost;
+    nextArcs[arc] = firstArcs[startNode];
+    firstArcs[startNode] = arc;
+  }
+
+  for (let wayIndex = 0, wayCount = wayClasses.length; wayIndex < wayCount; wayIndex++) {
+    const wayClass = wayClasses[wayIndex];
     const costFactor = COST_FACTORS[wayClass];
     const lastPoint = pointOffset + wayStarts[wayIndex + 1] - 1;
-    let edgeStartPoint = pointOffset + wayStarts[wayIndex];
+    let startPoint = pointOffset + wayStarts[wayIndex];
+    let startNode = pointNodes[startPoint];
     let cost = 0;
-    for (let point = edgeStartPoint + 1; point <= lastPoint; point++) {
+    const component = findComponent(graph, startNode);
+    for (let point = startPoint + 1; point <= lastPoint; point++) {
       const deltaX = (longitudesE7[point] - longitudesE7[point - 1]) * lonScale;
       const deltaY = latitudesE7[point] - latitudesE7[point - 1];
       cost += Math.sqrt(deltaX * deltaX + deltaY * deltaY) * costFactor;
       pointCosts[point] = cost;
-      if (junctionFlags[point] === 1 || point === lastPoint) {
-        graph.edgeClasses[graph.arcCount / 2] = wayClass;
-        addEdge(graph, pointNodes, edgeStartPoint, point);
-        edgeStartPoint = point;
-      }
+      if (point < lastPoint && junctionFlags[point] === 0) continue;
+
+      const endNode = pointNodes[point];
+      const edgeCost = pointCosts[point] - pointCosts[startPoint];
+      edgeClasses[arcCount / 2] = wayClass;
+      addArc(startNode, endNode, point, edgeCost);
+      addArc(endNode, startNode, startPoint, edgeCost);
+      componentParents[findComponent(graph, endNode)] = component;
+      startPoint = point;
+      startNode = endNode;
     }
-  });
+  }
+  graph.arcCount = arcCount;
 }
 
 /** Lengths are measured in one tangent plane, so `waySets` must span no more than a region. */
@@ -126,7 +122,7 @@ export function buildPathGraph(waySets: readonly WaySet[]): PathGraph {
   const junctions = findJunctions(points);
   const graph: PathGraph = {
     ...points,
-    lonScale: Math.cos(getPointCoordinate(points, pointCount >> 1).lat * RADIANS_PER_DEGREE),
+    lonScale: Math.cos(getWayCoordinate(points, pointCount >> 1).lat * RADIANS_PER_DEGREE),
     pointCosts: new Int32Array(pointCount),
     firstArcs: new Int32Array(pointCount).fill(NO_ARC),
     componentParents: junctions.pointNodes.slice(),

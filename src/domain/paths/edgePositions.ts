@@ -1,14 +1,8 @@
 import type { Coordinate } from '../geo/coordinate';
 import { E7_PER_DEGREE } from '../ways/types';
+import { getWayCoordinate } from '../ways/wayPoints';
 import { findNearestPoint, type NearestPoint } from './nearestPoint';
-import {
-  COST_FACTORS,
-  findComponent,
-  getPointCoordinate,
-  METERS_PER_LAT_E7,
-  type PathGraph,
-  type ValueRange,
-} from './pathGraph';
+import { COST_FACTORS, findComponent, METERS_PER_LAT_E7, type PathGraph, type ValueRange } from './pathGraph';
 
 /** A waypoint further than this from every path is not snapped. */
 export const MAX_SNAP_OFFSET_M = 150;
@@ -28,7 +22,7 @@ export function getArcPoints(graph: PathGraph, arc: number): Coordinate[] {
   const forwardArc = arc - (arc % 2);
   const points: Coordinate[] = [];
   for (let point = graph.arcEndPoints[forwardArc + 1]; point <= graph.arcEndPoints[forwardArc]; point++) {
-    points.push(getPointCoordinate(graph, point));
+    points.push(getWayCoordinate(graph, point));
   }
   return arc === forwardArc ? points : points.reverse();
 }

@@ -1,10 +1,5 @@
-import {
-  getMetersPerDegreeLon,
-  interpolateCoordinate,
-  METERS_PER_DEGREE,
-  wrapDegrees,
-  type Coordinate,
-} from '../geo/coordinate';
+import { interpolateCoordinate, METERS_PER_DEGREE, type Coordinate } from '../geo/coordinate';
+import { findNearestOnSegment } from '../geo/segment';
 
 export interface NearestPoint {
   coordinate: Coordinate;
@@ -16,44 +11,31 @@ export interface NearestPoint {
   offsetM: number;
 }
 
-/** Returns how far along a segment, from 0 to 1, it is nearest to the origin of the plane. */
-function getNearestFraction(startX: number, startY: number, deltaX: number, deltaY: number): number {
-  const projection = -(startX * deltaX + startY * deltaY);
-  if (projection <= 0) return 0;
-  const squaredLength = deltaX * deltaX + deltaY * deltaY;
-  return projection < squaredLength ? projection / squaredLength : 1;
-}
-
 /**
  * `points` must have at least two entries. A finite `maxOffsetM` makes the search faster; when nothing is
  * nearer, the result is the first point with that offset.
  */
 export function findNearestPoint(
   points: readonly Coordinate[],
-  { lat, lon }: Coordinate,
+  target: Coordinate,
   maxOffsetM = Infinity,
 ): NearestPoint {
-  const metersPerDegreeLon = getMetersPerDegreeLon(lat);
   let nearest = { pointIndex: 0, fraction: 0, offsetM: maxOffsetM };
   // A segment that lies wholly outside this band of latitudes cannot be nearer.
-  let minLat = lat - maxOffsetM / METERS_PER_DEGREE;
-  let maxLat = lat + maxOffsetM / METERS_PER_DEGREE;
+  let minLat = target.lat - maxOffsetM / METERS_PER_DEGREE;
+  let maxLat = target.lat + maxOffsetM / METERS_PER_DEGREE;
+  let endLat = points[0].lat;
 
-  for (let pointIndex = 0; pointIndex < points.length - 1; pointIndex++) {
-    const start = points[pointIndex];
-    const end = points[pointIndex + 1];
-    if ((start.lat < minLat && end.lat < minLat) || (start.lat > maxLat && end.lat > maxLat)) continue;
+  for (let endIndex = 1, pointCount = points.length; endIndex < pointCount; endIndex++) {
+    const startLat = endLat;
+    endLat = points[endIndex].lat;
+    if (startLat < minLat ? endLat < minLat : startLat > maxLat && endLat > maxLat) continue;
 
-    const startX = wrapDegrees(start.lon - lon) * metersPerDegreeLon;
-    const startY = (start.lat - lat) * METERS_PER_DEGREE;
-    const deltaX = wrapDegrees(end.lon - start.lon) * metersPerDegreeLon;
-    const deltaY = (end.lat - start.lat) * METERS_PER_DEGREE;
-    const fraction = getNearestFraction(startX, startY, deltaX, deltaY);
-    const offsetM = Math.hypot(startX + deltaX * fraction, startY + deltaY * fraction);
+    const { fraction, offsetM } = findNearestOnSegment(points[endIndex - 1], points[endIndex], target);
     if (offsetM < nearest.offsetM) {
-      nearest = { pointIndex, fraction, offsetM };
-      minLat = lat - offsetM / METERS_PER_DEGREE;
-      maxLat = lat + offsetM / METERS_PER_DEGREE;
+      nearest = { pointIndex: endIndex - 1, fraction, offsetM };
+      minLat = target.lat - offsetM / METERS_PER_DEGREE;
+      maxLat = target.lat + offsetM / METERS_PER_DEGREE;
     }
   }
   const { pointIndex, fraction, offsetM } = nearest;

@@ -1,5 +1,5 @@
 import { calculateSum } from '@/utils/math';
-import { METERS_PER_DEGREE, type Coordinate } from '../geo/coordinate';
+import { METERS_PER_DEGREE } from '../geo/coordinate';
 import { E7_PER_DEGREE, WAY_CLASS, type WayCell } from '../ways/types';
 
 /** The graph's unit of length, about 1 cm. Whole numbers keep an interpreter's arithmetic fast. */
@@ -53,13 +53,6 @@ export interface PathGraph extends PointArrays {
   arcCosts: Int32Array;
 }
 
-export function getPointCoordinate(points: PointArrays, pointIndex: number): Coordinate {
-  return {
-    lat: points.latitudesE7[pointIndex] / E7_PER_DEGREE,
-    lon: points.longitudesE7[pointIndex] / E7_PER_DEGREE,
-  };
-}
-
 export function getOppositeArc(arc: number): number {
   return arc ^ 1;
 }
@@ -70,10 +63,13 @@ export function countPoints(waySets: readonly WaySet[]): number {
 
 /** Returns the same node for all nodes that are connected. */
 export function findComponent({ componentParents }: PathGraph, node: number): number {
-  let root = node;
-  while (componentParents[root] !== root) {
-    componentParents[root] = componentParents[componentParents[root]];
-    root = componentParents[root];
+  let child = node;
+  let parent = componentParents[child];
+  while (parent !== child) {
+    const grandparent = componentParents[parent];
+    componentParents[child] = grandparent;
+    child = parent;
+    parent = grandparent;
   }
-  return root;
+  return parent;
 }

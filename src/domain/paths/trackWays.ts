@@ -57,14 +57,15 @@ class LinkGrid {
   findLinkTarget(point: TrackPoint): TrackPoint | null {
     const key = this.getKey(point);
     let target: TrackPoint | null = null;
-    let minDistanceM = LINK_DISTANCE_M;
-    for (const keyOffset of NEIGHBOR_KEY_OFFSETS) {
-      const candidate = this.points.get(key + keyOffset);
+    let minSquaredDistance = LINK_DISTANCE_M ** 2;
+    for (let index = 0; index < NEIGHBOR_KEY_OFFSETS.length; index++) {
+      const candidate = this.points.get(key + NEIGHBOR_KEY_OFFSETS[index]);
       if (!candidate || point.step - candidate.step < MIN_SELF_LINK_STEP_COUNT) continue;
       const eastM = (candidate.lonE7 - point.lonE7) * this.metersPerLonE7;
-      const distanceM = Math.hypot(eastM, (candidate.latE7 - point.latE7) * METERS_PER_LAT_E7);
-      if (distanceM < minDistanceM) {
-        minDistanceM = distanceM;
+      const northM = (candidate.latE7 - point.latE7) * METERS_PER_LAT_E7;
+      const squaredDistance = eastM * eastM + northM * northM;
+      if (squaredDistance < minSquaredDistance) {
+        minSquaredDistance = squaredDistance;
         target = candidate;
       }
     }

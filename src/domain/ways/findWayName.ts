@@ -1,11 +1,7 @@
-import {
-  getMetersPerDegreeLon,
-  METERS_PER_DEGREE,
-  RADIANS_PER_DEGREE,
-  wrapDegrees,
-  type Coordinate,
-} from '../geo/coordinate';
+import { getBearingDeg, METERS_PER_DEGREE, RADIANS_PER_DEGREE, type Coordinate } from '../geo/coordinate';
+import { findNearestOnSegment } from '../geo/segment';
 import { E7_PER_DEGREE, type WayCell } from './types';
+import { getWayCoordinate } from './wayPoints';
 
 /** Covers GPS error in a recorded route, and a pavement beside the center line of its street. */
 const MAX_DISTANCE_M = 12;
@@ -17,24 +13,14 @@ export interface RouteSample extends Coordinate {
   bearingDeg: number;
 }
 
-/** Returns the distance to the segment that starts at point `index`, or Infinity when it runs across. */
-function getAlignedDistanceM(
-  { latitudesE7, longitudesE7 }: WayCell,
-  index: number,
-  sample: RouteSample,
-): number {
-  const metersPerDegreeLon = getMetersPerDegreeLon(sample.lat);
-  const startX = wrapDegrees(longitudesE7[index] / E7_PER_DEGREE - sample.lon) * metersPerDegreeLon;
-  const startY = (latitudesE7[index] / E7_PER_DEGREE - sample.lat) * METERS_PER_DEGREE;
-  const stepX =
-    wrapDegrees(longitudesE7[index + 1] / E7_PER_DEGREE - sample.lon) * metersPerDegreeLon - startX;
-  const stepY = (latitudesE7[index + 1] / E7_PER_DEGREE - sample.lat) * METERS_PER_DEGREE - startY;
-  const lengthM = Math.hypot(stepX, stepY);
-  const bearing = sample.bearingDeg * RADIANS_PER_DEGREE;
-  if (Math.abs(stepX * Math.sin(bearing) + stepY * Math.cos(bearing)) <= MIN_ALIGNMENT * lengthM)
-    return Infinity;
-  const fraction = Math.min(1, Math.max(0, -(startX * stepX + startY * stepY) / lengthM ** 2));
-  return Math.hypot(startX + stepX * fraction, startY + stepY * fraction);
+/** Returns the distance to the segment that starts at point `index`, or Infinity when it is far or runs across. */
+function getAlignedDistanceM(cell: WayCell, index: number, sample: RouteSample): number {
+  const start = getWayCoordinate(cell, index);
+  const end = getWayCoordinate(cell, index + 1);
+  const { offsetM } = findNearestOnSegment(start, end, sample);
+  if (offsetM >= MAX_DISTANCE_M) return Infinity;
+  const alignment = Math.abs(Math.cos((getBearingDeg(start, end) - sample.bearingDeg) * RADIANS_PER_DEGREE));
+  return alignment > MIN_ALIGNMENT ? offsetM : Infinity;
 }
 
 /** Returns the name of the nearest named way that runs along the route at `sample`. */

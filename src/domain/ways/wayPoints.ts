@@ -1,11 +1,14 @@
 import { interpolateCoordinate, wrapDegrees, type Coordinate } from '../geo/coordinate';
 import { MAX_SEGMENT_SPAN_E7 } from './cellGrid';
-import { E7_PER_DEGREE, type WayCell, type WayPoints } from './types';
+import { E7_PER_DEGREE, type WayPoints } from './types';
 
 /** A longer segment, over 100 km, is a data error. Subdividing it would fill thousands of cells. */
 const MAX_SUBDIVISION_COUNT = 500;
 
-export function getWayCoordinate(points: WayPoints | WayCell, index: number): Coordinate {
+export function getWayCoordinate(
+  points: Record<keyof WayPoints, ArrayLike<number>>,
+  index: number,
+): Coordinate {
   return { lat: points.latitudesE7[index] / E7_PER_DEGREE, lon: points.longitudesE7[index] / E7_PER_DEGREE };
 }
 

@@ -1,10 +1,11 @@
 import type { Queries } from '@/database/database';
-import { getRoutePoints, listRoutes } from '@/database/repositories/routes';
-import { listSavedRuns } from '@/database/repositories/runs';
+import { getRoutePoints } from '@/database/repositories/routes';
 import { getTrace } from '@/database/repositories/traces';
+import { listGpxRoutePreviews, listSavedRunPreviews } from '@/database/repositories/trackPreviews';
 import { getBounds } from '@/domain/geo/bounds';
 import type { Coordinate } from '@/domain/geo/coordinate';
-import { createTrackLines, selectTracks, type TrackOutline } from '@/domain/paths/trackLines';
+import { createTrackLines } from '@/domain/paths/trackLines';
+import { selectTracks, type TrackOutline } from '@/domain/paths/trackSelection';
 import type { PathSource } from '@/ports/planner';
 
 interface StoredTrack extends TrackOutline {
@@ -19,8 +20,7 @@ interface TrackSource extends Pick<PathSource, 'loadTracks'> {
 }
 
 async function listStoredTracks(queries: Queries): Promise<StoredTrack[]> {
-  const gpxRoutes = (await listRoutes(queries)).filter(({ source }) => source === 'gpx');
-  const runs = await listSavedRuns(queries);
+  const [gpxRoutes, runs] = await Promise.all([listGpxRoutePreviews(queries), listSavedRunPreviews(queries)]);
   return [
     ...gpxRoutes.map(({ id, previewLine }) => ({
       previewLine,
