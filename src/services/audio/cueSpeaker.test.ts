@@ -32,7 +32,10 @@ async function createSpeakerOverPodcast(positionS = 100) {
   return setup;
 }
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
 afterEach(() => jest.useRealTimers());
 
 describe('without a podcast', () => {
@@ -102,7 +105,6 @@ describe('over a podcast', () => {
   });
 
   it('restores the volume when the speech engine never reports the end', async () => {
-    jest.useFakeTimers();
     const { startCue, audioPlayer } = await createSpeakerOverPodcast();
     await startCue();
 
@@ -112,7 +114,6 @@ describe('over a podcast', () => {
   });
 
   it('restores the volume when seeking back never completes', async () => {
-    jest.useFakeTimers();
     const { startCue, finishCue, audioPlayer } = await createSpeakerOverPodcast();
     await startCue();
     audioPlayer.advancePlayback(2);
@@ -164,6 +165,18 @@ describe('over a podcast', () => {
     await finishCue();
 
     expect(audioPlayer).toMatchObject({ positionS: 1798, isPlaying: true });
+  });
+
+  it('reports the end of an episode that the runner skipped to during the cue', async () => {
+    const { startCue, player, audioPlayer } = await createSpeakerOverPodcast(1790);
+    const listener = jest.fn();
+    player.subscribe(listener);
+    await startCue();
+
+    await player.seekTo(1800);
+    audioPlayer.endPlayback('finished');
+
+    expect(listener).toHaveBeenCalledWith({ type: 'finished' });
   });
 
   it('starts an episode that was loaded during the cue from its own position', async () => {

@@ -6,6 +6,8 @@ import { createEmitter } from '@/utils/emitter';
 export const DUCKED_VOLUME = 0.05;
 /** A larger step between two status events is a seek, such as one from the lock screen. */
 const MAX_PLAYBACK_STEP_S = 5;
+/** A track that is restarted this close to its end may not report its end again. */
+const MIN_REPLAY_S = 0.5;
 /** Seeking a stalled stream must not keep the volume low or delay the next cue. */
 const SEEK_TIMEOUT_MS = 1500;
 
@@ -36,7 +38,11 @@ export function createDuckablePlayer(player: AudioPlayer): DuckablePlayer {
   }
 
   player.subscribe((event) => {
-    if (ducking && event.type === 'finished') {
+    if (
+      ducking &&
+      event.type === 'finished' &&
+      player.getPositionS() - ducking.resumePositionS >= MIN_REPLAY_S
+    ) {
       ducking.needsRestart = true;
       return;
     }

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Episode } from '@/domain/podcasts/types';
 import type { AudioPlayer, PlaybackStatus } from '@/ports/audio';
-import type { PlayerState } from '@/store/playerStore';
+import type { PlaybackFailure, PlayerState } from '@/store/playerStore';
 import { withTimeout } from '@/utils/async';
 import { logError } from '@/utils/errors';
 import { clamp } from '@/utils/math';
@@ -21,6 +21,8 @@ export interface Playback {
   pause(): Promise<void>;
   seekTo(positionS: number): Promise<void>;
   skipBy(offsetS: number): Promise<void>;
+  /** Reports a stream that is waiting for data as failed, when the phone is offline. */
+  failStalledStream(): void;
 }
 
 interface PlaybackOptions {
@@ -38,19 +40,23 @@ export function createPlayback(core: CoreServices, options: PlaybackOptions): Pl
   const { podcasts, player, store } = options;
   let source: Source = { type: 'none' };
   let savedPositionS = 0;
+  let lastSave = Promise.resolve();
 
   const isLoaded = (): boolean => source.type === 'file' || source.type === 'stream';
   const isOnline = (): boolean => core.networkStore.getState().isOnline;
   const getPositionS = (): number => (isLoaded() ? player.getPositionS() : store.getState().positionS);
 
-  async function savePosition(positionS: number): Promise<void> {
+  /** Resolves once `positionS` is stored, also when an earlier call is still writing it. */
+  function savePosition(positionS: number): Promise<void> {
     store.setState({ positionS });
     const { episode, durationS } = store.getState();
-    if (!episode || positionS === savedPositionS) return;
-    savedPositionS = positionS;
-    await podcasts
-      .saveProgress(episode.id, { positionS, durationS })
-      .catch((error) => logError('saveProgress', error));
+    if (episode && positionS !== savedPositionS) {
+      savedPositionS = positionS;
+      lastSave = podcasts
+        .saveProgress(episode.id, { positionS, durationS })
+        .catch((error) => logError('saveProgress', error));
+    }
+    return lastSave;
   }
 
   function unloadSource(): void {
@@ -59,24 +65,29 @@ export function createPlayback(core: CoreServices, options: PlaybackOptions): Pl
     store.setState({ isPlaying: false, isBuffering: false });
   }
 
-  function handleFailure(): void {
-    const { episode, isPlaying, positionS } = store.getState();
-    const isConnectionLost = !isOnline() && (source.type === 'stream' || !episode?.localPath);
-    const shouldSkip = isConnectionLost && isPlaying && isLoaded();
+  function reportFailure(failure: PlaybackFailure): void {
+    const { isPlaying, positionS } = store.getState();
     void savePosition(positionS);
     source = { type: 'none' };
     player.pause();
-    store.setState({
-      isPlaying: false,
-      isBuffering: false,
-      failure: isConnectionLost ? 'offline' : 'unplayable',
-    });
-    if (shouldSkip) options.onConnectionLost();
+    store.setState({ isPlaying: false, isBuffering: false, failure });
+    if (isPlaying && failure === 'offline') options.onConnectionLost();
+  }
+
+  function isStreamOffline(): boolean {
+    return !isOnline() && (source.type === 'stream' || !store.getState().episode?.localPath);
+  }
+
+  function handleFailure(): void {
+    reportFailure(isStreamOffline() ? 'offline' : 'unplayable');
+  }
+
+  // iOS waits for a stalled stream indefinitely instead of reporting an error.
+  function failStalledStream(): void {
+    if (store.getState().isBuffering && isStreamOffline()) reportFailure('offline');
   }
 
   function handleStatus({ isPlaying, isBuffering, positionS, durationS }: PlaybackStatus): void {
-    // iOS waits for a stalled stream indefinitely instead of reporting an error.
-    if (isBuffering && source.type === 'stream' && !isOnline()) return handleFailure();
     store.setState((state) => ({
       isPlaying,
       isBuffering,
@@ -85,6 +96,7 @@ export function createPlayback(core: CoreServices, options: PlaybackOptions): Pl
     }));
     const unsavedS = Math.abs(positionS - savedPositionS) / core.settings.getPreferences().playbackRate;
     if (!isPlaying || unsavedS >= SAVE_INTERVAL_S) void savePosition(positionS);
+    failStalledStream();
   }
 
   player.subscribe((event) => {
@@ -94,7 +106,7 @@ export function createPlayback(core: CoreServices, options: PlaybackOptions): Pl
     if (event.type === 'failed') return handleFailure();
     source = { type: 'none' };
     savedPositionS = 0;
-    store.setState({ isPlaying: false, positionS: 0 });
+    store.setState({ isPlaying: false, isBuffering: false, positionS: 0 });
     options.onFinished(episode);
   });
 
@@ -105,7 +117,7 @@ export function createPlayback(core: CoreServices, options: PlaybackOptions): Pl
     try {
       const track = await resolveTrack(core, podcasts, episode);
       if (source !== loading) return;
-      if (!track) return handleFailure();
+      if (!track) return reportFailure(episode.audioUri === '' ? 'unplayable' : 'offline');
       const startPositionS = store.getState().positionS;
       await withTimeout(player.load(track, startPositionS), LOAD_TIMEOUT_MS);
       if (source !== loading) return;
@@ -153,6 +165,7 @@ export function createPlayback(core: CoreServices, options: PlaybackOptions): Pl
   return {
     play,
     seekTo,
+    failStalledStream,
     skipBy: (offsetS) => seekTo(getPositionS() + offsetS),
 
     async pause() {

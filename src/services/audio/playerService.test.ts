@@ -47,6 +47,63 @@ it('moves on to a download when a stream loses its connection', async () => {
   expect(await getQueuedIds(services)).toEqual(['b', 'a']);
 });
 
+it('moves on to a download when a stream stalls before the phone reports being offline', async () => {
+  const { services, fakes } = await playQueue([{ id: 'a', isDownloaded: false }, { id: 'b' }]);
+  fakes.audioPlayer.stallPlayback();
+
+  fakes.network.setState({ isOnline: false });
+
+  expect(await getQueuedIds(services)).toEqual(['b', 'a']);
+});
+
+it('plays the first download when Play is pressed offline on an episode without one', async () => {
+  const { services, fakes } = await openTestServices();
+  fakes.network.setState({ isOnline: false });
+
+  await playEpisodes(services, [{ isDownloaded: false }, { title: 'Download' }]);
+  await flushPromises();
+
+  expect(fakes.audioPlayer).toMatchObject({ isPlaying: true, track: { title: 'Download' } });
+});
+
+it('skips an episode whose file has disappeared while offline', async () => {
+  const { services, fakes } = await playQueue();
+  await fakes.fileStorage.deleteFile((await services.podcasts.getEpisode('b'))!.localPath!);
+  fakes.network.setState({ isOnline: false });
+
+  fakes.audioPlayer.endPlayback('finished');
+
+  expect(await getQueuedIds(services)).toEqual(['c', 'b']);
+});
+
+it('keeps playing an episode that started while its row was being dragged', async () => {
+  const { services, fakes, player } = await playQueue();
+  fakes.audioPlayer.endPlayback('finished');
+
+  await player.moveEpisode('b', 1);
+
+  expect(await getQueuedIds(services)).toEqual(['b', 'c']);
+});
+
+it("stops and keeps the position when the playing episode's download is deleted", async () => {
+  const { services, fakes, player } = await playQueue();
+  fakes.audioPlayer.advancePlayback(7);
+
+  await services.podcasts.deleteEpisode('a');
+  await flushPromises();
+
+  expect(player.store.getState()).toMatchObject({ episode: { id: 'a' }, isPlaying: false, positionS: 7 });
+});
+
+it('unloads the playing episode when its podcast is deleted', async () => {
+  const { services, fakes } = await playQueue();
+
+  await services.podcasts.feeds.deleteFeed('feed-1');
+  await flushPromises();
+
+  expect(fakes.audioPlayer.track).toBeNull();
+});
+
 it('moves an interrupted episode to the top of Up next', async () => {
   const { services, player } = await playQueue();
 

@@ -111,10 +111,12 @@ export function createPlayerService(
       }),
 
     moveEpisode: (episodeId, upNextIndex) =>
-      changeQueue((queuedIds) => {
+      changeQueue(async (queuedIds) => {
+        // The episode can start playing or leave the queue while its row is being dragged.
+        if (!queuedIds.slice(1).includes(episodeId)) return;
         const episodeIds = queuedIds.filter((id) => id !== episodeId);
         episodeIds.splice(upNextIndex + 1, 0, episodeId);
-        return setQueue(episodeIds);
+        await setQueue(episodeIds);
       }),
 
     fillRun: (runDurationS) =>
@@ -131,6 +133,7 @@ export function createPlayerService(
       player.setRate(settings.getPreferences().playbackRate);
       subscriptions = [
         settings.store.subscribe(({ preferences }) => player.setRate(preferences.playbackRate)),
+        networkStore.subscribe(playback.failStalledStream),
         core.dataChanges.subscribe((topics) => {
           if (topics.includes('episodes') || topics.includes('feeds')) changeQueueInBackground(setQueue);
         }),

@@ -35,6 +35,17 @@ describe('saveProgress', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
+  it('keeps the played state when a position is saved at the same time', async () => {
+    const { podcasts, id } = await openWithListener();
+
+    await Promise.all([
+      podcasts.saveProgress(id, { isPlayed: true }),
+      podcasts.saveProgress(id, { positionS: 10 }),
+    ]);
+
+    expect(await podcasts.getEpisode(id)).toMatchObject({ isPlayed: true });
+  });
+
   it('reloads the lists when the played state changes', async () => {
     const { podcasts, id, listener } = await openWithListener();
 

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 import * as episodeRepository from '@/database/repositories/episodes';
 import { convertHtmlToText } from '@/domain/podcasts/htmlText';
@@ -32,6 +33,8 @@ export function createEpisodeService({ adapters, database, dataChanges }: CoreSe
   const { fileStorage } = adapters;
   const { queries } = database;
   const savedProgressStore = createSavedProgressStore();
+  // A save reads the row before writing it, so two at once would revert each other's fields.
+  const progressMutex = new Mutex();
 
   function getEpisode(episodeId: string): Promise<Episode | null> {
     return episodeRepository.getEpisode(queries, episodeId);
@@ -61,17 +64,18 @@ export function createEpisodeService({ adapters, database, dataChanges }: CoreSe
       return null;
     },
 
-    async saveProgress(episodeId, changes) {
-      const episode = await getEpisode(episodeId);
-      if (!episode) return;
-      const progress = {
-        positionS: changes.positionS ?? episode.positionS,
-        durationS: changes.durationS ?? episode.durationS,
-        isPlayed: changes.isPlayed ?? episode.isPlayed,
-      };
-      await episodeRepository.updateEpisode(queries, episodeId, progress);
-      savedProgressStore.setState({ [episodeId]: progress });
-      if (progress.isPlayed !== episode.isPlayed) dataChanges.notify('episodes');
-    },
+    saveProgress: (episodeId, changes) =>
+      progressMutex.runExclusive(async () => {
+        const episode = await getEpisode(episodeId);
+        if (!episode) return;
+        const progress = {
+          positionS: changes.positionS ?? episode.positionS,
+          durationS: changes.durationS ?? episode.durationS,
+          isPlayed: changes.isPlayed ?? episode.isPlayed,
+        };
+        await episodeRepository.updateEpisode(queries, episodeId, progress);
+        savedProgressStore.setState({ [episodeId]: progress });
+        if (progress.isPlayed !== episode.isPlayed) dataChanges.notify('episodes');
+      }),
   };
 }

@@ -8,7 +8,7 @@ import type { CoreServices } from '../core';
 
 /** Some apps list every played episode in their export. */
 const MAX_OPML_BYTES = 10 * BYTES_PER_MB;
-const OPML_FILE_TYPE = { mimeType: 'text/x-opml', uti: 'public.xml' };
+const OPML_FILE_TYPE = { mimeType: 'text/x-opml' };
 
 export interface OpmlService {
   /**

@@ -61,13 +61,17 @@ export class FakeAudioPlayer implements AudioPlayer {
     }
   }
 
+  stallPlayback() {
+    this.emitStatus({ isBuffering: true });
+  }
+
   endPlayback(type: 'finished' | 'failed') {
     this.isPlaying = false;
     this.events.emit({ type });
   }
 
-  private emitStatus() {
+  private emitStatus({ isBuffering = false } = {}) {
     const { track, isPlaying, positionS, durationS } = this;
-    if (track) this.events.emit({ type: 'status', isPlaying, isBuffering: false, positionS, durationS });
+    if (track) this.events.emit({ type: 'status', isPlaying, isBuffering, positionS, durationS });
   }
 }
