@@ -23,3 +23,7 @@ export function createFileName(title: string, extension: string): string {
   const stem = title.replace(/[\s\\/:*?"<>|%#\u0000-\u001f]+/g, ' ').replace(/^[. ]+|[. ]+$/g, '');
   return `${truncateText(stem, MAX_FILE_STEM_LENGTH) || 'Farstride'}.${extension}`;
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

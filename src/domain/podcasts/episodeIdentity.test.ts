@@ -75,3 +75,9 @@ it('does not take an episode for its trailer of the same day and title', () => {
     getMatchedIndexes([trailer], [createIdentity(2, { title: 'Race day', publishedAt: HOUR_MS })]),
   ).toEqual([-1]);
 });
+
+it("does not take today's bulletin for yesterday's with the same URL and title", () => {
+  const bulletin = { title: 'News', audioUri: 'https://audio.example/latest.mp3' };
+
+  expect(getMatchedIndexes([createIdentity(1, bulletin)], [createIdentity(2, bulletin)])).toEqual([-1]);
+});

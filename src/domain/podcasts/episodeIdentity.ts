@@ -1,3 +1,4 @@
+import { groupByKey } from '@/utils/array';
 import type { FeedItem } from './types';
 
 export type EpisodeIdentity = Pick<FeedItem, 'guid' | 'title' | 'audioUri' | 'publishedAt' | 'durationS'>;
@@ -29,13 +30,20 @@ function isSimilarRecording(first: EpisodeIdentity, second: EpisodeIdentity): bo
   );
 }
 
+/** A news bulletin is published again and again with one URL and title. */
+function isNewEdition(stored: EpisodeIdentity, item: EpisodeIdentity): boolean {
+  return (
+    stored.guid !== item.guid && !areCloseOrUnknown(stored.publishedAt, item.publishedAt, MAX_DATE_SHIFT_MS)
+  );
+}
+
 function getUrlAndTitle({ audioUri, title }: EpisodeIdentity): string {
   return `${audioUri} ${title}`;
 }
 
 /** From the strongest evidence to the weakest. */
 const MATCH_RULES: MatchRule[] = [
-  { getKey: getUrlAndTitle },
+  { getKey: getUrlAndTitle, canPair: ([stored], [item]) => !isNewEdition(stored, item) },
   { getKey: ({ guid }) => guid, canPair: isUnique },
   { getKey: ({ audioUri, publishedAt }) => `${audioUri} ${publishedAt}` },
   { getKey: ({ title, publishedAt }) => `${publishedAt} ${title}` },
@@ -45,21 +53,6 @@ const MATCH_RULES: MatchRule[] = [
       isUnique(storedGroup) && isSimilarRecording(storedGroup[0], itemGroup[0]),
   },
 ];
-
-function groupByKey<Member extends EpisodeIdentity>(
-  members: readonly Member[],
-  getKey: MatchRule['getKey'],
-): Map<string, Member[]> {
-  const groups = new Map<string, Member[]>();
-  for (const member of members) {
-    const key = getKey(member);
-    if (key === null) continue;
-    const group = groups.get(key);
-    if (group) group.push(member);
-    else groups.set(key, [member]);
-  }
-  return groups;
-}
 
 /** Keeps the first of the items that have the same URL and title. */
 export function removeRepeatedItems(items: readonly FeedItem[]): FeedItem[] {

@@ -97,3 +97,17 @@ it('sorts chapters and skips one without a valid start', () => {
     { startS: 506.25, title: 'Hills & more' },
   ]);
 });
+
+it('keeps an unescaped < in a title', () => {
+  expect(readItem({ title: 'Sub <3 marathon' }).title).toBe('Sub <3 marathon');
+});
+
+it('reads a date in lower-case pubdate', () => {
+  expect(readItem({ pubDate: null, pubdate: '6 Jan 2027 00:00' }).publishedAt).toBe(Date.UTC(2027, 0, 6));
+});
+
+it('reads Media RSS audio when an item has no enclosure', () => {
+  const item = '<item><media:content url="https://audio.example/1" type="audio/mpeg"/></item>';
+
+  expect(readFeed(writeFeed([item])).items).toMatchObject([{ audioUri: 'https://audio.example/1' }]);
+});

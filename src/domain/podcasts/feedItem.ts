@@ -8,6 +8,7 @@ import {
   readAttribute,
   readText,
   type ElementIndex,
+  type XmlElement,
 } from './feedXml';
 import { isAudioEnclosure } from './mediaFormats';
 import type { Chapter, FeedItem } from './types';
@@ -40,14 +41,21 @@ export function readDescriptionHtml(fields: ElementIndex): string {
   return truncateText(html, MAX_DESCRIPTION_LENGTH);
 }
 
+/** RSS's `enclosure`, else Atom's enclosure `link` or Media RSS's `content`. */
+function listEnclosures(fields: ElementIndex): XmlElement[] {
+  return (
+    fields.get('enclosure') ?? [
+      ...getElements(fields, 'link').filter((link) => readAttribute(link, 'rel') === 'enclosure'),
+      ...getElements(fields, 'content'),
+    ]
+  );
+}
+
 function readAudioEnclosure(
   fields: ElementIndex,
   feedUrl?: string,
 ): Pick<FeedItem, 'audioUri' | 'sizeBytes'> | null {
-  const enclosures =
-    fields.get('enclosure') ??
-    getElements(fields, 'link').filter((link) => readAttribute(link, 'rel') === 'enclosure');
-  for (const enclosure of enclosures) {
+  for (const enclosure of listEnclosures(fields)) {
     const audioUri = resolveHttpUrl(
       readAttribute(enclosure, 'url') || readAttribute(enclosure, 'href'),
       feedUrl,
@@ -79,6 +87,7 @@ export function readFeedItem(fields: ElementIndex, feedUrl?: string): FeedItem |
   if (!enclosure) return null;
   const dateText =
     readLine(fields, 'pubDate') ||
+    readLine(fields, 'pubdate') ||
     readLine(fields, 'published') ||
     readLine(fields, 'date') ||
     readLine(fields, 'updated');

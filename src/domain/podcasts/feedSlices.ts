@@ -16,11 +16,20 @@ function findSliceEnd(xml: string, startIndex: number, closingTag: string): numb
   }
 }
 
+/** Finds the first start tag outside CDATA and comments whose name matches `namePattern`. */
+export function findStartTag(xml: string, namePattern: string): { name: string; index: number } | null {
+  const pattern = new RegExp(`<!\\[CDATA\\[.*?(?:\\]\\]>|$)|<!--.*?(?:-->|$)|<(${namePattern})[\\s>]`, 'gs');
+  for (const match of xml.matchAll(pattern)) {
+    if (match[1]) return { name: match[1], index: match.index };
+  }
+  return null;
+}
+
 /**
- * Cuts a document into slices that each end after an item's `closingTag`. fast-xml-parser cannot pause,
+ * Cuts a feed's items into slices that each end after an item's `closingTag`. fast-xml-parser cannot pause,
  * so parsing a large feed in one call would block the JavaScript thread for seconds.
  */
-export function sliceFeedDocument(xml: string, closingTag: string): string[] {
+export function sliceItems(xml: string, closingTag: string): string[] {
   const lastTagIndex = xml.lastIndexOf(closingTag);
   const slices: string[] = [];
   for (let startIndex = 0; startIndex < xml.length;) {

@@ -21,7 +21,7 @@ const ZONE_OFFSETS_H: Record<string, number | undefined> = {
   CEST: 2,
 };
 
-const DAY_FIRST_DATE = /\b(\d\d?)[ -]([a-z]{3})[a-z]*[.,]?[ -](\d{4}|\d\d)\b/i;
+const DAY_FIRST_DATE = /\b(\d\d?)(?:st|nd|rd|th)?[ -]([a-z]{3})[a-z]*[.,]?[ -](\d{4}|\d\d)\b/i;
 const MONTH_FIRST_DATE = /\b([a-z]{3})[a-z]*\.? (\d\d?)[a-z]{0,2},? (\d{4})\b/i;
 const YEAR_FIRST_DATE = /^(\d{4})[-/](\d\d?)[-/](\d\d?)/;
 const TIME_OF_DAY = /(\d\d?):(\d\d)(?::(\d\d)[.\d]*)? ?([ap]m)? ?([a-z]*) ?(?:([+-])(\d\d?):?(\d\d)?)?/i;

@@ -9,7 +9,7 @@ type ParserNode = { ':@'?: Record<string, string | undefined>; '#text'?: string 
   [tagName: string]: ParserNode[];
 };
 
-interface XmlElement {
+export interface XmlElement {
   hasPrefix: boolean;
   attributes: ParserNode[':@'];
   children: ParserNode[];
@@ -19,6 +19,8 @@ interface XmlElement {
 export type ElementIndex = Map<string, XmlElement[]>;
 
 const CDATA_OR_COMMENT = /<!\[CDATA\[(.*?)\]\]>|<!--.*?-->/s;
+/** A `<` that cannot start markup, as in an unescaped "Sub <3 marathon". */
+const STRAY_LESS_THAN = /<(?![a-z_/!?])/gi;
 const CDATA_START = '<![CDATA[';
 const CDATA_END = ']]>';
 
@@ -34,14 +36,7 @@ const parser = new XMLParser({
   // `readText` decodes only the fields that are used, and never expands a DOCTYPE's entities.
   processEntities: false,
   // Fields are kept as raw XML, which is faster and tolerates unescaped HTML in them.
-  stopNodes: [
-    'item.*',
-    'entry.*',
-    'rss.channel.item.*',
-    'feed.entry.*',
-    'rss.channel.title',
-    'rss.channel.description',
-  ],
+  stopNodes: ['item.*', 'entry.*', 'rss.channel.title', 'rss.channel.description'],
 });
 
 /** An element without a prefix comes first, so that `title` wins over `itunes:title`. */
@@ -65,6 +60,9 @@ export function parseElements(xml: string): ElementIndex {
   try {
     return indexElements(parser.parse(xml));
   } catch (error) {
+    // Escaping only after a failure spares well-formed feeds a pass over their text.
+    const escapedXml = xml.replace(STRAY_LESS_THAN, '&lt;');
+    if (escapedXml !== xml) return parseElements(escapedXml);
     throw new UserFacingError(DAMAGED_FEED_MESSAGE, { cause: error });
   }
 }

@@ -6,6 +6,10 @@ const SMALL_FEED = writeFeed(
   '<title>Café run</title>',
 );
 
+function addShowField(fieldXml: string) {
+  return SMALL_FEED.replace('<item>', `${fieldXml}<item>`);
+}
+
 const ATOM_FEED = `<feed xmlns="http://www.w3.org/2005/Atom">
   <title>Contour Lines</title>
   <author><name>Trail Audio</name></author>
@@ -66,6 +70,14 @@ it.each([
   ['indentation inside every element', SMALL_FEED.replaceAll('>', '>\n\t')],
   ['single quotes', SMALL_FEED.replaceAll('"', "'")],
   ['a server warning before it', `<br><b>Warning</b>: it's slow\n${SMALL_FEED}`],
+  ['a root tag in a comment before it', `<!-- <feed > -->${SMALL_FEED}`],
+  ['unescaped HTML in a field of the show', addShowField('<itunes:keywords>a<br>b</itunes:keywords>')],
+  [
+    'an unescaped address in a field of the show',
+    addShowField('<webMaster>Jo <jo@show.example></webMaster>'),
+  ],
+  ['an unescaped < in a field of the show', addShowField("<copyright>We <3 it, don't copy</copyright>")],
+  ['an item tag in a field of the show', addShowField('<docs><![CDATA[<item>]]></docs>')],
   ['a script after it', `${SMALL_FEED}<script>if (a <b) track('`],
 ])('reads a copy with %s identically', (_irregularity, document) => {
   expect(readFeed(document)).toEqual(readFeed(SMALL_FEED));
@@ -104,6 +116,12 @@ describe('a feed of several slices', () => {
 
     expect(takeItems(pages, 50)[0].title).toBe('Episode 4000');
     expect(() => takeItems(pages)).toThrow('damaged');
+  });
+
+  it('starts at the newest end when an old trailer is pinned above it', () => {
+    const { pages } = parseFeed(Buffer.from(writeFeed([writeItem(0), ...writeItems(ITEM_COUNT)])));
+
+    expect(takeItems(pages, 50).map((item) => item.guid)).toContain(EXPECTED_GUIDS[0]);
   });
 
   it('finds a title that follows the items', () => {

@@ -1,7 +1,8 @@
 import { UserFacingError } from '@/utils/errors';
+import { calculateSum } from '@/utils/math';
 import { decodeXmlBytes } from '../xml/decodeXmlBytes';
 import { readDescriptionHtml, readFeedItem, readLine } from './feedItem';
-import { sliceFeedDocument } from './feedSlices';
+import { findStartTag, sliceItems } from './feedSlices';
 import {
   DAMAGED_FEED_MESSAGE,
   getChildren,
@@ -21,7 +22,7 @@ const NOT_A_FEED_MESSAGE = "That address isn't a podcast feed.";
 
 /** The root element must start within this many characters. Server warnings and comments can precede it. */
 const MAX_PROLOG_LENGTH = 64 * 1024;
-const ROOT_TAG = /<(rss|(?:\w+:)?feed)[\s>]/;
+const ROOT_NAME_PATTERN = 'rss|(?:\\w+:)?feed';
 const HTML_TAG = /<(?:!doctype html|html|body)[\s>]/i;
 
 export interface ParsedFeed {
@@ -30,14 +31,26 @@ export interface ParsedFeed {
   pages: Generator<FeedItem[], void>;
 }
 
-/** Returns the document from its root element on, without stray content before and after it. */
-function extractRootElement(text: string): { xml: string; isRss: boolean } {
+/**
+ * Splits the root element at its first item, so that unescaped markup in the show's fields cannot enclose
+ * the items. Stray content before and after the root is dropped.
+ */
+function splitDocument(text: string): { header: string; slices: string[] } {
   const prolog = text.slice(0, MAX_PROLOG_LENGTH);
-  const rootMatch = ROOT_TAG.exec(prolog);
-  if (!rootMatch) throw new UserFacingError(HTML_TAG.test(prolog) ? WEB_PAGE_MESSAGE : NOT_A_FEED_MESSAGE);
-  const endIndex = text.lastIndexOf(`</${rootMatch[1]}`);
-  if (endIndex < rootMatch.index) throw new UserFacingError(DAMAGED_FEED_MESSAGE);
-  return { xml: text.slice(rootMatch.index, endIndex), isRss: rootMatch[1] === 'rss' };
+  const root = findStartTag(prolog, ROOT_NAME_PATTERN);
+  if (!root) throw new UserFacingError(HTML_TAG.test(prolog) ? WEB_PAGE_MESSAGE : NOT_A_FEED_MESSAGE);
+  const rootEndIndex = text.lastIndexOf(`</${root.name}`);
+  if (rootEndIndex < root.index) throw new UserFacingError(DAMAGED_FEED_MESSAGE);
+
+  const isRss = root.name === 'rss';
+  const channelEndIndex = isRss ? text.lastIndexOf('</channel', rootEndIndex) : -1;
+  const xml = text.slice(root.index, channelEndIndex < 0 ? rootEndIndex : channelEndIndex);
+  const firstItem = findStartTag(xml, isRss ? 'item' : root.name.replace(/feed$/, 'entry'));
+  if (!firstItem) return { header: xml, slices: [''] };
+  return {
+    header: xml.slice(0, firstItem.index),
+    slices: sliceItems(xml.slice(firstItem.index), `</${firstItem.name}>`),
+  };
 }
 
 function readFeedDetails(fields: ElementIndex, feedUrl?: string): FeedDetails {
@@ -61,9 +74,10 @@ function readItems(slice: ElementIndex, feedUrl?: string): FeedItem[] {
   return items.flatMap((item) => readFeedItem(indexElements(item.children), feedUrl) ?? []);
 }
 
+/** Goes by the majority of neighboring items, because a pinned trailer can precede the newest episode. */
 function isOldestFirst(items: FeedItem[]): boolean {
   const dates = items.flatMap((item) => item.publishedAt ?? []);
-  return dates[0] < dates[dates.length - 1];
+  return calculateSum(dates.slice(1).map((date, index) => Math.sign(date - dates[index]))) > 0;
 }
 
 function* generatePages(pageCount: number, readPage: (index: number) => FeedItem[]): ParsedFeed['pages'] {
@@ -75,12 +89,12 @@ function* generatePages(pageCount: number, readPage: (index: number) => FeedItem
 
 /** Reads an RSS or Atom document. `feedUrl` resolves relative links. */
 export function parseFeed(bytes: Uint8Array, feedUrl?: string): ParsedFeed {
-  const { xml, isRss } = extractRootElement(decodeXmlBytes(bytes));
-  const slices = sliceFeedDocument(xml, isRss ? '</item>' : '</entry>');
-
-  // Only the first slice has the enclosing elements. The show's fields can also follow the last item.
-  const root = parseElements(slices[0]);
-  const firstSlice = isRss ? getChildren(getChildren(root, 'rss'), 'channel') : getChildren(root, 'feed');
+  const { header, slices } = splitDocument(decodeXmlBytes(bytes));
+  const root = parseElements(header);
+  const headerFields = root.has('rss')
+    ? getChildren(getChildren(root, 'rss'), 'channel')
+    : getChildren(root, 'feed');
+  const firstSlice = parseElements(slices[0]);
   const lastSlice = slices.length === 1 ? firstSlice : parseElements(slices[slices.length - 1]);
 
   function getSlice(index: number): ElementIndex {
@@ -89,7 +103,8 @@ export function parseFeed(bytes: Uint8Array, feedUrl?: string): ParsedFeed {
   }
 
   return {
-    details: readFeedDetails(new Map([...lastSlice, ...firstSlice]), feedUrl),
+    // The show's fields can also follow an item.
+    details: readFeedDetails(new Map([...lastSlice, ...firstSlice, ...headerFields]), feedUrl),
     pages: generatePages(slices.length, (index) => readItems(getSlice(index), feedUrl)),
   };
 }
