@@ -1,8 +1,7 @@
 import { E7_PER_DEGREE, type WayPoints } from '../ways/types';
-import { CorruptExtractError, OversizedExtractError, UnsupportedExtractError } from './errors';
+import { CorruptExtractError, UnsupportedExtractError } from './errors';
+import { assertWithinLimit } from './limits';
 
-/** At 12 bytes each, this bounds the memory of a file that compresses far better than real extracts. */
-const MAX_NODE_COUNT = 12_000_000;
 const MAX_ID_OFFSET = 0xffffffff;
 const MAX_LATITUDE_E7 = 90 * E7_PER_DEGREE;
 const MAX_LONGITUDE_E7 = 180 * E7_PER_DEGREE;
@@ -39,7 +38,7 @@ export class NodeIndex {
 
   addNodes(nodes: NodeList): void {
     this.nodeCount += nodes.ids.length;
-    if (this.nodeCount > MAX_NODE_COUNT) throw new OversizedExtractError();
+    assertWithinLimit('nodes', this.nodeCount);
     for (let start = 0; start < nodes.ids.length;) start = this.addPage(nodes, start);
   }
 
@@ -91,6 +90,7 @@ export class NodeIndex {
     }
     this.pages.push(page);
     this.firstIds.push(firstId);
+    assertWithinLimit('nodePages', this.pages.length);
     return end;
   }
 }

@@ -1,6 +1,7 @@
 /** Decodes the nodes and the highways of one PrimitiveBlock message. */
 import { PbfReader } from 'pbf';
 import { CorruptExtractError } from './errors';
+import { assertWithinLimit } from './limits';
 import type { NodeList } from './nodeIndex';
 import type { OsmTags } from './wayTags';
 
@@ -10,6 +11,8 @@ const NODE_FIELD = { id: 1, lat: 8, lon: 9 };
 const WAY_FIELD = { keys: 2, values: 3, nodeIds: 8 };
 
 const NANODEGREES_PER_E7 = 100;
+/** Checking the length of a list after every value would slow the import. */
+const VALUES_PER_LIMIT_CHECK = 4096;
 
 export interface BlockVisitor {
   visitNodes(nodes: NodeList): void;
@@ -45,12 +48,14 @@ function readDeltas(reader: PbfReader, values: number[]): void {
   let value = 0;
   while (reader.pos < end) {
     value += reader.readSVarint();
-    values.push(value);
+    const valueCount = values.push(value);
+    if (valueCount % VALUES_PER_LIMIT_CHECK === 0) assertWithinLimit('listEntries', valueCount);
   }
 }
 
 function readStringIndexes(reader: PbfReader, strings: string[]): string[] {
   const end = readFieldEnd(reader);
+  assertWithinLimit('listEntries', end - reader.pos);
   const values: string[] = [];
   while (reader.pos < end) values.push(strings[reader.readVarint()]);
   return values;
@@ -59,7 +64,10 @@ function readStringIndexes(reader: PbfReader, strings: string[]): string[] {
 function decodeStringTable(bytes: Uint8Array): string[] {
   const reader = new PbfReader(bytes);
   const strings: string[] = [];
-  while (reader.nextField()) strings.push(reader.readString());
+  while (reader.nextField()) {
+    strings.push(reader.readString());
+    assertWithinLimit('listEntries', strings.length);
+  }
   return strings;
 }
 
@@ -72,6 +80,7 @@ function decodeBlock(bytes: Uint8Array): Block {
     else if (field === BLOCK_FIELD.granularity) block.granularity = reader.readVarint();
     else if (field === BLOCK_FIELD.latOffset) block.latOffset = reader.readVarint(true);
     else if (field === BLOCK_FIELD.lonOffset) block.lonOffset = reader.readVarint(true);
+    assertWithinLimit('groupsPerBlock', block.groups.length);
   }
   return block;
 }

@@ -1,12 +1,9 @@
 import { MapBuilder } from '../ways/mapBuilder';
-import { OversizedExtractError } from './errors';
 import { decodeOrThrow, readDataBlock, readFileHeader, type ExtractSource } from './fileBlocks';
+import { assertWithinLimit } from './limits';
 import { NodeIndex } from './nodeIndex';
 import { visitPrimitiveBlock, type BlockVisitor } from './primitiveBlock';
 import { getWalkableAttributes } from './wayTags';
-
-/** Bounds the memory of a file that compresses far better than real extracts. */
-const MAX_WAY_POINT_COUNT = 10_000_000;
 
 /**
  * Reads the walkable ways of an `.osm.pbf` file, one block at a time. `onProgress` receives the fraction
@@ -18,15 +15,16 @@ export async function readExtract(
 ): Promise<MapBuilder> {
   const nodeIndex = new NodeIndex();
   const builder = new MapBuilder();
-  let wayPointCount = 0;
   const visitor: BlockVisitor = {
     visitNodes: (nodes) => nodeIndex.addNodes(nodes),
     visitHighway(tags, nodeIds) {
       const attributes = getWalkableAttributes(tags);
       if (!attributes) return;
-      wayPointCount += nodeIds.length;
-      if (wayPointCount > MAX_WAY_POINT_COUNT) throw new OversizedExtractError();
+      assertWithinLimit('nodesPerWay', nodeIds.length);
       builder.addWay(attributes, nodeIndex.resolveWay(nodeIds));
+      assertWithinLimit('wayPoints', builder.pointCount);
+      assertWithinLimit('cells', builder.cellCount);
+      assertWithinLimit('pathNames', builder.pathNameCount);
     },
   };
 

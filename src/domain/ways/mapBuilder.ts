@@ -14,6 +14,7 @@ export type PathName = Omit<NamedPath, 'mapName'>;
 /** Collects the walkable ways of one offline map into cells, search entries and an outline. */
 export class MapBuilder {
   wayCount = 0;
+  pointCount = 0;
   private readonly detailCells = new CellBuilder('detail');
   private readonly overviewCells = new CellBuilder('overview');
   private readonly outline = new OutlineBuilder();
@@ -22,6 +23,10 @@ export class MapBuilder {
 
   get cellCount(): number {
     return this.detailCells.cellCount + this.overviewCells.cellCount;
+  }
+
+  get pathNameCount(): number {
+    return this.pathNames.size;
   }
 
   /** Each of `stretches` has at least two points. A way without stretches is ignored. */
@@ -34,6 +39,7 @@ export class MapBuilder {
 
     for (const stretch of stretches) {
       const points = subdivideLongSegments(stretch);
+      this.pointCount += points.latitudesE7.length;
       this.detailCells.addWay(wayClass, nameIndex, points);
       if (wayClass === WAY_CLASS.majorRoad) {
         this.overviewCells.addWay(wayClass, 0, thinWayPoints(points, OVERVIEW_SPAN_E7));

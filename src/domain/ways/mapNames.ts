@@ -1,4 +1,4 @@
-import { normalizeForSearch, truncateText } from '@/utils/text';
+import { capitalizeText, normalizeForSearch, truncateText } from '@/utils/text';
 
 const MAX_MAP_NAME_LENGTH = 60;
 const DEFAULT_MAP_NAME = 'Custom area';
@@ -12,7 +12,7 @@ export function getMapName(fileName: string): string {
     .replace(/-(latest|\d{6})$/, '')
     .replace(/[\s_-]+/g, ' ')
     .trim();
-  return truncateText(name.charAt(0).toUpperCase() + name.slice(1), MAX_MAP_NAME_LENGTH) || DEFAULT_MAP_NAME;
+  return truncateText(capitalizeText(name), MAX_MAP_NAME_LENGTH) || DEFAULT_MAP_NAME;
 }
 
 /** Folds `text` and puts a space before each word, so that a substring search matches word starts. */
