@@ -1,3 +1,4 @@
+import { groupByKey } from '@/utils/array';
 import { addDaysToKey, type DayKey } from '@/utils/dayKey';
 import { calculateMean } from '@/utils/math';
 import type { DailyValue, HealthSampleKind } from '../health/types';
@@ -23,17 +24,6 @@ function calculateMedian(values: number[]): number {
   return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }
 
-function groupSamples(samples: DailyValue[], getKey: (sample: DailyValue) => string): DailyValue[][] {
-  const groups = new Map<string, DailyValue[]>();
-  for (const sample of samples) {
-    const key = getKey(sample);
-    const group = groups.get(key) ?? [];
-    group.push(sample);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
-}
-
 function filterSamples(
   samples: readonly DailyValue[],
   kinds: HealthSampleKind[],
@@ -43,8 +33,8 @@ function filterSamples(
 }
 
 function aggregateByDay(samples: DailyValue[], aggregate: Aggregate): DatedValue[] {
-  return groupSamples(samples, (sample) => sample.date)
-    .map((group) => ({ date: group[0].date, value: aggregate(group.map((sample) => sample.value)) }))
+  return [...groupByKey(samples, (sample) => sample.date)]
+    .map(([date, group]) => ({ date, value: aggregate(group.map((sample) => sample.value)) }))
     .sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 
@@ -66,7 +56,7 @@ function calculateBaseline(
  */
 export function getHrvSeries(samples: readonly DailyValue[], today: DayKey): HealthSeries {
   const hrvSamples = filterSamples(samples, ['hrv_sdnn', 'hrv_rmssd'], today);
-  const candidates = groupSamples(hrvSamples, ({ kind, source }) => `${kind}/${source}`)
+  const candidates = [...groupByKey(hrvSamples, ({ kind, source }) => `${kind}/${source}`).values()]
     .map((group) => aggregateByDay(group, calculateMean))
     .sort((first, second) => second.length - first.length)
     .map((values) => ({

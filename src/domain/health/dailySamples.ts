@@ -1,3 +1,4 @@
+import { groupByKey } from '@/utils/array';
 import { getDayKey } from '@/utils/dayKey';
 import { calculateMean } from '@/utils/math';
 import type { DailyValue, HealthSample, Measurement } from './types';
@@ -9,13 +10,13 @@ export function createSample(dailyValue: DailyValue): HealthSample {
 
 /** Returns the mean of each local date, kind and source. Values that are not positive are skipped. */
 export function summarizeMeasurements(measurements: readonly Measurement[]): HealthSample[] {
-  const groups = new Map<string, { sample: HealthSample; values: number[] }>();
-  for (const { kind, value, timestamp, source } of measurements) {
-    if (!Number.isFinite(value) || value <= 0) continue;
-    const sample = createSample({ kind, value, date: getDayKey(timestamp), source });
-    const group = groups.get(sample.id) ?? { sample, values: [] };
-    group.values.push(value);
-    groups.set(sample.id, group);
-  }
-  return [...groups.values()].map(({ sample, values }) => ({ ...sample, value: calculateMean(values) }));
+  const samples = measurements
+    .filter(({ value }) => Number.isFinite(value) && value > 0)
+    .map(({ kind, value, timestamp, source }) =>
+      createSample({ kind, value, date: getDayKey(timestamp), source }),
+    );
+  return Array.from(groupByKey(samples, ({ id }) => id).values(), (group) => ({
+    ...group[0],
+    value: calculateMean(group.map(({ value }) => value)),
+  }));
 }

@@ -37,6 +37,14 @@ it('excludes an afternoon nap', () => {
   expect(samples).toMatchObject([{ value: 360 }]);
 });
 
+it('does not take a nap for the night when the night was not recorded', () => {
+  expect(summarizeSleep([createInterval(14, 15)])).toEqual([]);
+});
+
+it("counts a shift worker's daytime sleep", () => {
+  expect(summarizeSleep([createInterval(8, 15)])).toMatchObject([{ value: 420 }]);
+});
+
 it('returns one sample for each night of unordered intervals', () => {
   const samples = summarizeSleep([createInterval(23, 30), createInterval(0, 6)]);
 

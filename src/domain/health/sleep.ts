@@ -4,6 +4,9 @@ import type { HealthSample, SleepInterval } from './types';
 
 /** A longer time awake ends a sleep session. */
 const MAX_AWAKE_GAP_MS = 3 * 3_600_000;
+/** A short session that ends this late is a nap. A long one is the main sleep of a shift worker. */
+const NAP_EARLIEST_END_HOUR = 12;
+const MAX_NAP_MS = 3 * 3_600_000;
 
 interface SleepSession {
   endTime: number;
@@ -31,10 +34,15 @@ function groupIntoSessions(intervals: readonly SleepInterval[]): SleepSession[] 
   return sessions;
 }
 
-/** Returns one sample per local wake date: the longest session that ended on it, which excludes naps. */
+function isNap({ endTime, asleepMs }: SleepSession): boolean {
+  return asleepMs <= MAX_NAP_MS && new Date(endTime).getHours() >= NAP_EARLIEST_END_HOUR;
+}
+
+/** Returns one sample per local wake date: the longest session that ended on it, unless that is a nap. */
 export function summarizeSleep(intervals: readonly SleepInterval[]): HealthSample[] {
   const nights = new Map<DayKey, SleepSession>();
   for (const session of groupIntoSessions(intervals)) {
+    if (isNap(session)) continue;
     const date = getDayKey(session.endTime);
     if (session.asleepMs > (nights.get(date)?.asleepMs ?? 0)) nights.set(date, session);
   }

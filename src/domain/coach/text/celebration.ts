@@ -5,12 +5,13 @@ import { formatShortDate } from '@/utils/formatDate';
 import { formatDistance } from '@/utils/formatDistance';
 import { formatDuration, formatTimer } from '@/utils/formatDuration';
 import { calculateSum } from '@/utils/math';
+import { capitalizeText } from '@/utils/text';
 import { isVeryShortRun } from '../../history/runFigures';
 import { SESSION_NAMES } from '../../workout/types';
 import type { FinishedRun } from '../finishedRun';
 import { hasCoveredWorkout } from '../sessionType';
 import type { Achievement, CoachContext } from '../types';
-import { capitalizeText, selectVariant, spellNumber } from './wording';
+import { selectVariant, spellNumber } from './wording';
 
 /** A smaller gain is within the GPS error of two runs of the same route. */
 const MIN_DISTANCE_GAIN_M = 200;

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistance } from '@/utils/formatDistance';
 import { formatDuration } from '@/utils/formatDuration';
 import { MAX_HARD_SESSION_COUNT, type PlanDecision } from '../planSelection';
+import { getReadinessBand } from '../readiness';
 import { filterRunsInWindow, RUN_HISTORY_WINDOW_MS } from '../runHistory';
 import type { CoachContext, CoachRun, Plan } from '../types';
 import type { Readiness } from './factors';
@@ -70,17 +71,28 @@ export function describeHardSessions(count: number): string {
   return `${spellNumber(count)} hard sessions in seven days, ${limit}`;
 }
 
+function explainRecoveryLimit(veryLongRun: CoachRun, readiness: Readiness, context: CoachContext): string {
+  const effort = describeVeryLongRun(veryLongRun, context);
+  const band = getReadinessBand(readiness.readinessScore);
+  if (band !== 'rest') {
+    const subject = band === 'easy' ? 'Legs' : 'Whatever the score says, legs';
+    return `${effort}. ${subject} need at least 48 hours after an effort like that, so go no harder than easy. If they are sore, walk instead.`;
+  }
+  // When `effort` has named the only recent run, the summary does not repeat it.
+  const { inputs } = readiness;
+  const recentRuns =
+    inputs.recentRuns.count > 1 ? inputs.recentRuns : { count: 0, lastEndedAt: null, contribution: 0 };
+  const summary = describeReadiness({ ...readiness, inputs: { ...inputs, recentRuns } });
+  return `${effort}, and it shows. ${summary} You have earned a day off.`;
+}
+
 export function createMorningBody(
   decision: PlanDecision,
   readiness: Readiness,
   context: CoachContext,
 ): string {
-  if (decision.reason === 'recovery_limit') {
-    const effort = describeVeryLongRun(decision.veryLongRun, context);
-    return decision.plan === 'rest'
-      ? `${effort}, and it shows. ${describeReadiness(readiness)} You have earned a day off.`
-      : `${effort}. Whatever the score says, legs need at least 48 hours after an effort like that, so go no harder than easy. If they are sore, walk instead.`;
-  }
+  if (decision.reason === 'recovery_limit')
+    return explainRecoveryLimit(decision.veryLongRun, readiness, context);
 
   const summary = describeReadiness(readiness);
   if (summary === null) return explainFromHistory(readiness, context);

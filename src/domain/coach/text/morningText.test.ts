@@ -62,6 +62,18 @@ it("names the run behind the recovery limit in the runner's units", () => {
   );
 });
 
+it('does not contradict a score that agrees with the recovery limit', () => {
+  expect(getBody({ runs: [createCoachRun(18, { distanceM: 42_195 })] })).not.toContain('Whatever the score');
+});
+
+it('names a very long run once on a rest day', () => {
+  const runs = [createCoachRun(18, { distanceM: 42_195 })];
+
+  expect(getBody({ samples: createSamples(TIRED_VALUES), runs })).toContain(
+    'and it shows. Your resting heart rate is 11 beats above your usual 50. You have earned',
+  );
+});
+
 it('explains the plan from run history without health data', () => {
   expect(getBody({ runs: [createCoachRun(72)] })).toMatch(/^Your last run was three days ago/);
 });

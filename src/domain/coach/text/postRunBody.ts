@@ -1,3 +1,4 @@
+import { capitalizeText } from '@/utils/text';
 import type { SessionType } from '../../workout/types';
 import type { FinishedRun } from '../finishedRun';
 import type { PlanDecision } from '../planSelection';
@@ -6,7 +7,7 @@ import type { CoachContext, Plan } from '../types';
 import { listFactors, type Readiness } from './factors';
 import { describeHardSessions, describeVeryLongRun } from './morningBody';
 import { joinFactors } from './readinessSentence';
-import { capitalizeText, selectVariant } from './wording';
+import { selectVariant } from './wording';
 
 const SESSION_REMARKS: Record<SessionType, string[]> = {
   easy: [

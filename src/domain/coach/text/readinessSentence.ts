@@ -1,6 +1,7 @@
+import { capitalizeText } from '@/utils/text';
 import { BAND_MIN_SCORES } from '../readiness';
 import { listFactors, type Factor, type Readiness } from './factors';
-import { capitalizeText, selectVariant } from './wording';
+import { selectVariant } from './wording';
 
 const MAX_JOINED_FACTOR_COUNT = 2;
 

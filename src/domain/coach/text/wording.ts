@@ -16,10 +16,6 @@ export function spellNumber(count: number): string {
   return NUMBER_WORDS.at(count) ?? String(count);
 }
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** "earlier today", "yesterday", "on Sunday", for a `timestamp` less than a week before `now`. */
 export function describeRecentDay(timestamp: number, now: number): string {
   const ageDays = differenceInCalendarDays(now, timestamp);
