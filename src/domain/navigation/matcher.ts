@@ -57,7 +57,7 @@ function followRoute(line: RouteLine, match: FollowingMatch, motion: Motion): Ro
     return {
       ...startSearching(match, 'backtrack'),
       progressM,
-      candidate: { progressM, direction: -1, evidenceM: 0 },
+      candidate: { progressM, direction: -1, evidenceM: 0, initialOffsetM: 0 },
     };
   }
   return { ...match, progressM, furthestM: Math.max(match.furthestM, progressM), offsetM };

@@ -35,6 +35,8 @@ export interface Candidate {
   direction: number;
   /** The distance covered along the section in `direction`. */
   evidenceM: number;
+  /** The runner's distance from the section where the evidence began. */
+  initialOffsetM: number;
 }
 
 /** The runner is not on the expected section. `progressM` stays where they left it. */

@@ -11,12 +11,19 @@ import {
   type RouteMatch,
   type SearchingMatch,
 } from './routeMatch';
-import { findCurrentSection, findExpectedSection, SEARCH_RADIUS_M } from './sectionChoice';
+import {
+  findCurrentSection,
+  findExpectedSection,
+  findWrongWaySection,
+  SEARCH_RADIUS_M,
+} from './sectionChoice';
 
 /** Travel along a section that establishes a direction. */
 const CONFIRMATION_M = 15;
 /** A runner who turns back often does so only briefly, as to find a path. */
 const TURNBACK_CONFIRMATION_M = 30;
+/** A runner who has come this much closer to a section is heading for it, not yet along it. */
+const MIN_APPROACH_M = 5;
 /** For this far, a runner may keep beside the expected section without being matched to an opposite one. */
 const MAX_PARALLEL_M = 200;
 /** Up to this size, a skipped part is not worth turning back for. */
@@ -33,19 +40,19 @@ function isRunningParallel(match: SearchingMatch, section: Projection, motion: M
 }
 
 function moveCandidate(
-  previous: Candidate | null,
-  { progressM, bearingDeg }: Projection,
+  { candidate: previous, cause }: SearchingMatch,
+  { progressM, offsetM, bearingDeg }: Projection,
   motion: Motion,
 ): Candidate {
   const { stepM } = motion;
   const direction = Math.sign(getAlignment(motion, bearingDeg));
-  const candidate = { progressM, direction, evidenceM: 0 };
-  if (previous?.direction !== direction) return candidate;
+  const newCandidate = { progressM, direction, evidenceM: 0, initialOffsetM: offsetM };
+  if (previous?.direction !== direction) return newCandidate;
   const changeM = direction * (progressM - previous.progressM);
   const isSameSection = Math.abs(changeM) <= JOIN_DISTANCE_M + MAX_WINDING_FACTOR * stepM;
-  return isSameSection
-    ? { ...candidate, evidenceM: previous.evidenceM + clamp(changeM, -stepM, stepM) }
-    : candidate;
+  const isApproaching = cause !== 'backtrack' && previous.initialOffsetM - offsetM >= MIN_APPROACH_M;
+  if (!isSameSection || isApproaching) return newCandidate;
+  return { ...previous, progressM, evidenceM: previous.evidenceM + clamp(changeM, -stepM, stepM) };
 }
 
 function isReturningToFork(
@@ -68,7 +75,7 @@ function evaluateSection(
   section: Projection,
   motion: Motion,
 ): RouteMatch {
-  const candidate = moveCandidate(match.candidate, section, motion);
+  const candidate = moveCandidate(match, section, motion);
   const { direction, evidenceM } = candidate;
   const isTurnback = match.cause === 'backtrack' && match.alert === null;
   if (evidenceM < (isTurnback ? TURNBACK_CONFIRMATION_M : CONFIRMATION_M)) return { ...match, candidate };
@@ -118,11 +125,13 @@ export function searchRoute(line: RouteLine, previousMatch: SearchingMatch, moti
   if (isReached && (isParallel || match.candidate === null)) return startFollowing(match, expectedSection);
 
   // The last meters cannot be joined yet, but running them backwards is still the wrong way.
-  const sections = projections.filter(
-    (projection) => isJoinable(projection) || getAlignment(motion, projection.bearingDeg) < 0,
-  );
-  const section = findCurrentSection(match, sections, motion);
-  if (!section || (isParallel && getAlignment(motion, section.bearingDeg) < 0))
+  const isEligible = (projection: Projection): boolean =>
+    isJoinable(projection) || getAlignment(motion, projection.bearingDeg) < 0;
+  const section =
+    findWrongWaySection(line, match, projections, motion) ??
+    findCurrentSection(match, projections.filter(isEligible), motion);
+  if (!section || !isEligible(section) || (isParallel && getAlignment(motion, section.bearingDeg) < 0)) {
     return { ...match, candidate: null };
+  }
   return evaluateSection(line, match, section, motion);
 }

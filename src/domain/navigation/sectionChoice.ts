@@ -1,13 +1,18 @@
+import { getDistanceM, wrapDegrees } from '../geo/coordinate';
 import { findMinimum } from './findMinimum';
 import { getMismatchM, JOIN_DISTANCE_M, type Motion } from './motion';
-import type { Projection } from './routeLine';
+import { getLinePoint, type Projection, type RouteLine } from './routeLine';
 import { isReachable, type SearchingMatch } from './routeMatch';
 
 /** Wider than the line, so that the right lap is seen when a neighboring one is reached first. */
 export const SEARCH_RADIUS_M = 60;
 /** Sections whose mismatch differs by less than the GPS error fit equally well. */
 const MISMATCH_TOLERANCE_M = 15;
-const SAME_PATH_TOLERANCE_M = 6;
+/** Two passes of the line that are this close use the same path. */
+const SAME_PATH_TOLERANCE_M = 10;
+/** Opposite passes that are closer in progress are the two legs of a hairpin. */
+const MIN_RETURN_GAP_M = 300;
+const MIN_OPPOSITE_ANGLE_DEG = 135;
 /** A runner rejoins ahead more often than behind, so a meter behind counts as this many ahead. */
 const BACKWARD_JUMP_WEIGHT = 3;
 
@@ -17,10 +22,13 @@ function weighJumpM(fromM: number, toM: number): number {
 
 /** Selects the pass of the line that is nearest in progress, then its projection of lowest cost. */
 function selectProjection(
-  { progressM: currentM, alternative }: SearchingMatch,
+  match: SearchingMatch,
   projections: Projection[],
   getCostM: (projection: Projection) => number,
 ): Projection {
+  const { alternative, candidate, cause } = match;
+  // A runner who has turned back stays on their lap, however far they go.
+  const currentM = cause === 'backtrack' && candidate ? candidate.progressM : match.progressM;
   const alternativeM = alternative && currentM <= alternative.untilM ? alternative.progressM : currentM;
   const { progressM: passM } = findMinimum(projections, ({ progressM }) =>
     Math.min(weighJumpM(currentM, progressM), weighJumpM(alternativeM, progressM)),
@@ -36,13 +44,37 @@ export function findExpectedSection(match: SearchingMatch, projections: Projecti
   return isReachable(match, projection.progressM) ? projection : null;
 }
 
-/** Against the route, the neighboring leg of each sharp bend fits the direction, so position must decide. */
-function getMaxSectionOffsetM(match: SearchingMatch, projections: Projection[]): number {
-  if (match.alert !== 'wrong_way' && !match.hasStartedAtFinish) return JOIN_DISTANCE_M;
-  return projections.reduce(
-    (maxM, { offsetM }) => Math.min(maxM, offsetM + SAME_PATH_TOLERANCE_M),
-    JOIN_DISTANCE_M,
+/** True when the route also takes the path of `section` in the other direction, as on a lollipop's stem. */
+function hasReturnPass(line: RouteLine, section: Projection, projections: Projection[]): boolean {
+  const point = getLinePoint(line, section.progressM);
+  return projections.some(
+    ({ progressM, bearingDeg }) =>
+      Math.abs(progressM - section.progressM) > MIN_RETURN_GAP_M &&
+      Math.abs(wrapDegrees(bearingDeg - section.bearingDeg)) >= MIN_OPPOSITE_ANGLE_DEG &&
+      getDistanceM(point, getLinePoint(line, progressM)) <= SAME_PATH_TOLERANCE_M,
   );
+}
+
+/**
+ * Follows a runner backwards along the line. A free search would not: at each sharp bend, the neighboring
+ * leg fits their direction. Returns null where they are not, or may no longer be, going the wrong way.
+ */
+export function findWrongWaySection(
+  line: RouteLine,
+  { alert, candidate, hasStartedAtFinish }: SearchingMatch,
+  projections: Projection[],
+  motion: Motion,
+): Projection | null {
+  const previousM = candidate?.progressM ?? line.lengthM;
+  const nextProjections = projections.filter(
+    ({ progressM, offsetM }) =>
+      offsetM <= JOIN_DISTANCE_M && Math.abs(progressM - previousM) <= SEARCH_RADIUS_M,
+  );
+  if ((alert !== 'wrong_way' && !hasStartedAtFinish) || nextProjections.length === 0) return null;
+  const section = findMinimum(nextProjections, (projection) =>
+    getMismatchM(motion, { ...projection, bearingDeg: projection.bearingDeg + 180 }),
+  );
+  return hasReturnPass(line, section, projections) ? null : section;
 }
 
 /** Returns the section that the runner is on, by position, then direction, then progress. */
@@ -51,8 +83,7 @@ export function findCurrentSection(
   projections: Projection[],
   motion: Motion,
 ): Projection | null {
-  const maxOffsetM = getMaxSectionOffsetM(match, projections);
-  const nearProjections = projections.filter(({ offsetM }) => offsetM <= maxOffsetM);
+  const nearProjections = projections.filter(({ offsetM }) => offsetM <= JOIN_DISTANCE_M);
   if (nearProjections.length === 0) return null;
   const getCostM = (projection: Projection): number => getMismatchM(motion, projection);
   const maxCostM = getCostM(findMinimum(nearProjections, getCostM)) + MISMATCH_TOLERANCE_M;
