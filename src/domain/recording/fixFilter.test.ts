@@ -72,6 +72,20 @@ it('recovers from a wrong first fix without counting the jump', () => {
   expect(distanceM).toBeLessThan(600);
 });
 
+it('counts the distance of an underpass in which the receiver repeats its last position', () => {
+  const fixes = cleanFixes.map((fix, elapsedS) =>
+    elapsedS > 100 && elapsedS <= 120 ? { ...cleanFixes[100], timestamp: fix.timestamp } : fix,
+  );
+
+  expect(replayFixes(null, fixes).distanceM).toBeCloseTo(600, 0);
+});
+
+it('does not count the jumps of a lasting reflection', () => {
+  const fixes = shiftFixes(cleanFixes, { eastM: 60, startS: 100, durationS: 30 });
+
+  expect(replayFixes(null, fixes).distanceM).toBeLessThan(600);
+});
+
 describe('saver mode', () => {
   const filter: FixFilterState = { ...createFixFilter(TEST_START_TIME), acceptedFix: createFix([0, 0]) };
 

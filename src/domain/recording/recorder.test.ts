@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { parseOffsets } from '@test/factories/courses';
+import { createSwitchbacks, parseOffsets } from '@test/factories/courses';
 import { createFixes, type FixOptions, type PathStep } from '@test/factories/fixes';
 import { replayFixes, type ReplayOptions } from '@test/replayFixes';
 import { getCurrentSpeedMps } from './recorder';
@@ -58,8 +58,7 @@ describe('with any GPS noise, in both modes', () => {
           speedMps: 0.6,
         });
 
-        // Rarely, drift cancels half of 40 s of climbing, which is then a stop by the rule.
-        expect(movingTimeS).toBeGreaterThan(900);
+        expect(movingTimeS).toBeGreaterThan(950);
         expect(Math.abs(distanceM - 600)).toBeLessThan(60);
       }),
       PARAMETERS,
@@ -96,6 +95,12 @@ describe('with any GPS noise, in both modes', () => {
       PARAMETERS,
     );
   });
+});
+
+it('does not take the hairpins of a slow climb for stops', () => {
+  const { movingTimeS } = recordPath(createSwitchbacks(9, 60, 40), { speedMps: 0.6 });
+
+  expect(movingTimeS).toBeGreaterThan(970);
 });
 
 describe('the current speed', () => {

@@ -7,11 +7,17 @@ const DRIFT_SPEED_MPS = 0.5;
 const MAX_DRIFT_M = 15;
 /** A net displacement of less than 12 m in 40 s is a stop. */
 const STOP_WINDOW_S = 40;
-export const MIN_MOVING_SPEED_MPS = 12 / STOP_WINDOW_S;
+const STOP_SPEED_MPS = 12 / STOP_WINDOW_S;
+/** A slower step adds no moving time. A step that cuts a hairpin can be half as fast as the runner. */
+export const MIN_MOVING_SPEED_MPS = STOP_SPEED_MPS / 2;
 /** A stop can last long enough for rare, larger drift, so it ends only at this distance. */
 const STOP_RADIUS_M = 20;
 /** About the time that the slowest movement takes to cross that radius. */
 const MAX_DEPARTURE_MS = 60_000;
+/** Up to this speed, a hairpin or drift can cancel enough of 40 s of movement to resemble a stop. */
+const MAX_CLIMBING_SPEED_MPS = 1.2;
+/** The distance across a gap can exceed what the previous pace covers by this factor. */
+const MAX_PACE_FACTOR = 1.25;
 /** The remainder of a segment, shorter than a step, counts only at a speed that drift does not reach. */
 const MIN_REMAINDER_SPEED_MPS = 1.5;
 const SPEED_SMOOTHING_S = 12;
@@ -45,6 +51,10 @@ export const INITIAL_RECORDER: RecorderState = {
   headingDeg: null,
 };
 
+function getSpeedMps(from: TracePoint, to: TracePoint): number {
+  return getDistanceM(from, to) / ((to.t - from.t) / 1000);
+}
+
 function addStep(state: RecorderState, from: TracePoint, to: TracePoint): RecorderState {
   const stepM = getDistanceM(from, to);
   const durationS = (to.t - from.t) / 1000;
@@ -67,7 +77,7 @@ function recordWhileMoving(state: RecorderState, anchor: TracePoint, point: Trac
   if (displacementM >= Math.min(MIN_STEP_M + DRIFT_SPEED_MPS * elapsedS, MAX_DRIFT_M)) {
     return { recorder: addStep(state, anchor, point), points: [point] };
   }
-  if (elapsedS >= STOP_WINDOW_S && displacementM / elapsedS < MIN_MOVING_SPEED_MPS) {
+  if (elapsedS >= STOP_WINDOW_S && displacementM / elapsedS < STOP_SPEED_MPS) {
     const stop = { center: point, centeredAt: point.t };
     return { recorder: { ...state, stop, smoothedSpeedMps: null }, points: [] };
   }
@@ -85,6 +95,11 @@ function recordWhileStopped(
     return { recorder: { ...state, stop: { center, centeredAt: point.t } }, points: [] };
   }
   if (offsetM < STOP_RADIUS_M) return { recorder: state, points: [] };
+
+  const departureSpeedMps = (offsetM - STOP_RADIUS_M / 2) / ((point.t - centeredAt) / 1000);
+  const meanSpeedMps = (getDistanceM(anchor, center) + offsetM) / ((point.t - anchor.t) / 1000);
+  const hasKeptClimbing = departureSpeedMps <= MAX_CLIMBING_SPEED_MPS && meanSpeedMps >= STOP_SPEED_MPS;
+  if (hasKeptClimbing) return { recorder: addStep(state, anchor, point), points: [point] };
 
   // The inner half of the radius took about as long as the outer half. Repeating the anchor at the
   // time of departure puts the stop into the trace.
@@ -106,13 +121,16 @@ export function breakSegment(state: RecorderState): RecorderState {
   return { ...state, anchor: null, stop: null, smoothedSpeedMps: null };
 }
 
+/** True when the runner's pace explains a jump to `point`: the receiver repeated a position meanwhile. */
+export function isWithinPace({ anchor, smoothedSpeedMps }: RecorderState, point: TracePoint): boolean {
+  return anchor !== null && getSpeedMps(anchor, point) <= MAX_PACE_FACTOR * (smoothedSpeedMps ?? 0);
+}
+
 /** Ends the segment at `lastPoint`, the runner's latest position. */
 export function closeSegment(state: RecorderState, lastPoint: TracePoint | null): RecorderUpdate {
   const { anchor } = state;
   const hasRemainder =
-    anchor !== null &&
-    lastPoint !== null &&
-    getDistanceM(anchor, lastPoint) > (MIN_REMAINDER_SPEED_MPS * (lastPoint.t - anchor.t)) / 1000;
+    anchor !== null && lastPoint !== null && getSpeedMps(anchor, lastPoint) > MIN_REMAINDER_SPEED_MPS;
   return hasRemainder
     ? { recorder: breakSegment(addStep(state, anchor, lastPoint)), points: [lastPoint] }
     : { recorder: breakSegment(state), points: [] };

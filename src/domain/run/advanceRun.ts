@@ -2,7 +2,7 @@ import { getDistanceM } from '../geo/coordinate';
 import { advanceNavigation } from '../navigation/advanceNavigation';
 import type { Motion } from '../navigation/motion';
 import { filterFix } from '../recording/fixFilter';
-import { breakSegment, recordPoint, type RecorderState } from '../recording/recorder';
+import { breakSegment, isWithinPace, recordPoint, type RecorderState } from '../recording/recorder';
 import type { Fix, TracePoint } from '../recording/types';
 import { createUpdate, type RunContext, type RunEvent, type RunState, type RunUpdate } from './runState';
 import { advanceSplits } from './splits';
@@ -30,11 +30,13 @@ function createMotion(state: RunState, fix: Fix, recorder: RecorderState, reache
   };
 }
 
-/** Records and navigates. `jumpedAt` is set when the position has jumped, which adds no distance. */
+/** Records and navigates. `jumpedAt` is set when the position has jumped. */
 function applyFix(state: RunState, fix: Fix, jumpedAt: number | null, context: RunContext): RunUpdate {
+  const point = createTracePoint(fix, context.heartRateBpm);
+  const isContinuous = jumpedAt === null || isWithinPace(state.recorder, point);
   const { recorder, points } = recordPoint(
-    jumpedAt === null ? state.recorder : breakSegment(state.recorder),
-    createTracePoint(fix, context.heartRateBpm),
+    isContinuous ? state.recorder : breakSegment(state.recorder),
+    point,
   );
   const { splitTimes, event } = advanceSplits(state.splitTimes, state.recorder, recorder, context.units);
   const splitEvents = event ? [event] : [];
