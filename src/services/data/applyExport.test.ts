@@ -1,3 +1,6 @@
+import { writeRouteGpx } from '@/domain/gpx/writeGpx';
+import { STRAIGHT_LINE } from '@test/factories/courses';
+import { createPoints } from '@test/factories/geo';
 import {
   createExport,
   dumpData,
@@ -130,11 +133,18 @@ describe('changes nothing', () => {
     expect(await dumpData(installation)).toEqual(expectedData);
   });
 
-  it('when the last entry is not GPX', async () => {
+  it.each([
+    ['the last entry is not GPX', /^runs/, '<gpx>'],
+    [
+      "a route's points do not fit its turns",
+      /^routes/,
+      writeRouteGpx('Edited', createPoints(STRAIGHT_LINE)),
+    ],
+  ])('when %s', async (_case, namePattern, text) => {
     const installation = await openWithOtherData();
     const expectedData = await dumpData(installation);
     const bytes = await editArchive(await createSampleExport(), (archive) =>
-      archive.file(archive.file(/^runs/)[0].name, '<gpx>'),
+      archive.file(archive.file(namePattern)[0].name, text),
     );
 
     await expect(restoreExport(installation, bytes)).rejects.toThrow('This export is damaged');

@@ -15,7 +15,7 @@ import {
 } from './exportFormat';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
-const ZIP_FILE_TYPE = { mimeType: 'application/zip', uti: 'public.zip-archive' };
+const ZIP_FILE_TYPE = { mimeType: 'application/zip' };
 
 export interface ExportOptions {
   /** Receives the finished fraction, from 0 to 1. */

@@ -45,7 +45,7 @@ export function createDataServices(
     openExport: (file) => openExport(file).finally(() => file.release()),
 
     async restoreExport(openedExport, onProgress) {
-      if (run.store.getState().run) throw new UserFacingError('Save or discard your run before restoring.');
+      if (run.isRunInProgress()) throw new UserFacingError('Save or discard your run before restoring.');
       await runWithFeaturesStopped(() => applyExport(core, openedExport, onProgress));
     },
 

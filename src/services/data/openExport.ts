@@ -73,16 +73,24 @@ export async function openExport(file: ExternalFile): Promise<OpenedExport> {
   const exportDocument = await parseEntry(archive, DOCUMENT_ENTRY_NAME, (bytes) =>
     parseExportDocument(JSON.parse(new TextDecoder().decode(bytes))),
   );
-  const { routes, runs } = exportDocument.records;
+  const { routes, runs, turns } = exportDocument.records;
   const gpxNames = [
     ...routes.map(({ id }) => getRouteEntryName(id)),
     ...runs.map(({ id }) => getRunEntryName(id)),
   ];
   if (gpxNames.some((name) => !archive.file(name))) throw new RestoreError('damaged');
 
+  const finishes = turns.filter(({ direction }) => direction === 'arrive');
+  const finishIndexes = new Map(finishes.map(({ routeId, pointIndex }) => [routeId, pointIndex]));
+
   return {
     ...exportDocument,
-    readRoutePoints: (routeId) => parseEntry(archive, getRouteEntryName(routeId), parseGpxPoints),
+    async readRoutePoints(routeId) {
+      const points = await parseEntry(archive, getRouteEntryName(routeId), parseGpxPoints);
+      // Turns refer to points by index, so they would not fit an entry that was edited in another app.
+      if (finishIndexes.get(routeId) !== points.length - 1) throw new RestoreError('damaged');
+      return points;
+    },
     readTrace: (runId) => parseEntry(archive, getRunEntryName(runId), parseGpxTrace),
   };
 }

@@ -166,3 +166,10 @@ describe('deleting a route', () => {
     expect(await routes.listRoutes()).toHaveLength(1);
   });
 });
+
+it('refuses to change a route during a run on it', async () => {
+  const { services, routes, route } = await openWithRoute();
+  await insertRun(services.database.queries, createRun({ routeId: route.id, state: 'paused' }));
+
+  await expect(routes.updateRoute(route.id, route)).rejects.toThrow('Save or discard your run');
+});

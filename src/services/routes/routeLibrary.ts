@@ -28,7 +28,7 @@ export interface RouteLibrary {
   /** Returns null for a deleted route. Turns are named from the offline maps that exist now. */
   getRoute: (id: string, options?: { isReversed?: boolean }) => Promise<Route | null>;
   createRoute: (values: NewRoute) => Promise<Route>;
-  /** Replaces the name and the line. Bookmarks and runs stay. */
+  /** Replaces the name and the line. Bookmarks and runs stay. It rejects during a run on the route. */
   updateRoute: (id: string, content: RouteContent) => Promise<Route>;
   renameRoute: (id: string, name: string) => Promise<void>;
   /** Rejects while a run on the route is neither saved nor discarded. */
@@ -76,6 +76,10 @@ export function createRouteLibrary(
       const route = await database.runTransaction(async (transaction) => {
         const storedRoute = await repository.findRoute(transaction, id);
         if (!storedRoute) throw new UserFacingError('This route has been deleted');
+        // A restored run would apply its progress to the new line.
+        if (await repository.hasUnfinishedRun(transaction, id)) {
+          throw new UserFacingError('Save or discard your run on this route before changing it.');
+        }
         const updatedRoute = { ...storedRoute, ...changes };
         await repository.saveRoute(transaction, updatedRoute);
         return updatedRoute;
