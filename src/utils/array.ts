@@ -1,3 +1,16 @@
+/** Returns the first of `items` with the lowest value. `items` must not be empty. */
+export function findMinimum<Item>(items: readonly Item[], getValue: (item: Item) => number): Item {
+  let bestItem = items[0];
+  let bestValue = Infinity;
+  for (const item of items) {
+    const value = getValue(item);
+    if (value >= bestValue) continue;
+    bestItem = item;
+    bestValue = value;
+  }
+  return bestItem;
+}
+
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
   const chunks: Item[][] = [];
   for (let index = 0; index < items.length; index += chunkSize) {

@@ -8,6 +8,11 @@ export function normalizeForSearch(text: string): string {
   return removeAccents(text.normalize('NFC')).toLowerCase().replaceAll('ß', 'ss').trim();
 }
 
+/** Replaces each run of white space and control characters with one space, and trims. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/[\s\u0000-\u001f]+/g, ' ').trim();
+}
+
 /** Counts code points, so that an emoji outside the BMP counts once. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;

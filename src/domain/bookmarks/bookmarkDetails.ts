@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { countCharacters } from '@/utils/text';
+import { collapseWhitespace, countCharacters } from '@/utils/text';
 import type { Coordinate } from '../geo/coordinate';
-import { collapseWhitespace } from '../routes/routeName';
 import { BOOKMARK_TYPES, MAX_BOOKMARK_NOTE_LENGTH, type Bookmark, type BookmarkType } from './types';
 
 /** The part of a bookmark that the runner chooses. */

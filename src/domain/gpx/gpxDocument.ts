@@ -1,6 +1,6 @@
 import { decodeXML } from 'entities/decode';
 import { XMLParser, XMLValidator, type X2jOptions } from 'fast-xml-parser';
-import { collapseWhitespace } from '../routes/routeName';
+import { collapseWhitespace } from '@/utils/text';
 import { decodeXmlBytes } from '../xml/decodeXmlBytes';
 import { GpxError } from './gpxError';
 

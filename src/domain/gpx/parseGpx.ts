@@ -1,11 +1,11 @@
 import { calculateSum } from '@/utils/math';
-import { truncateText } from '@/utils/text';
+import { collapseWhitespace, truncateText } from '@/utils/text';
 import { BYTES_PER_MB } from '@/utils/units';
 import type { Waypoint } from '../bookmarks/bookmarkDetails';
 import { getDistanceM } from '../geo/coordinate';
 import type { Trace } from '../recording/types';
 import { hasTwoDistinctPoints } from '../routes/analyzeRoute';
-import { collapseWhitespace, MAX_ROUTE_NAME_LENGTH } from '../routes/routeName';
+import { MAX_ROUTE_NAME_LENGTH } from '../routes/routeName';
 import type { RoutePoint } from '../routes/types';
 import {
   getContent,

@@ -5,7 +5,7 @@ import type { Trace, TracePoint } from '../recording/types';
 import type { RoutePoint } from '../routes/types';
 import { escapeXml } from '../xml/escapeXml';
 
-export const GPX_FILE_TYPE = { mimeType: 'application/gpx+xml', uti: 'com.topografix.gpx' };
+export const GPX_FILE_TYPE = { mimeType: 'application/gpx+xml' };
 
 const ROOT_ATTRIBUTES =
   'version="1.1" creator="Farstride" xmlns="http://www.topografix.com/GPX/1/1" ' +

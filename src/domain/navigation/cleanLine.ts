@@ -1,6 +1,6 @@
+import { findMinimum } from '@/utils/array';
 import { getDistanceM, type Coordinate } from '../geo/coordinate';
 import { findSegmentIndex } from '../geo/line';
-import { findMinimum } from './findMinimum';
 
 /** Denser points add only jitter, and would make the cost of a fix depend on the recording interval. */
 const MIN_SEGMENT_LENGTH_M = 5;
@@ -34,13 +34,11 @@ function thinPoints(points: readonly Coordinate[], distancesM: Float64Array): Ve
 /** Finds a standstill that starts at `startIndex`. `apex` keeps a corner or turnaround at that spot. */
 function findStandstill(vertices: Vertex[], startIndex: number): { apex: Vertex; endIndex: number } | null {
   const start = vertices[startIndex];
+  // The length of the line bounds the straight distance, and is much cheaper.
+  const isWithinRadius = (vertex: Vertex): boolean =>
+    vertex.routeM - start.routeM <= STANDSTILL_RADIUS_M || getDistanceM(start, vertex) <= STANDSTILL_RADIUS_M;
   let endIndex = startIndex;
-  while (
-    endIndex + 1 < vertices.length &&
-    getDistanceM(start, vertices[endIndex + 1]) <= STANDSTILL_RADIUS_M
-  ) {
-    endIndex++;
-  }
+  while (endIndex + 1 < vertices.length && isWithinRadius(vertices[endIndex + 1])) endIndex++;
   const end = vertices[endIndex];
   const maxDirectLengthM = end.routeM - start.routeM - MIN_STANDSTILL_EXCESS_M;
   if (endIndex - startIndex < 2 || getDistanceM(start, end) > maxDirectLengthM) return null;

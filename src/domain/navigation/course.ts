@@ -2,18 +2,15 @@ import type { Bookmark } from '../bookmarks/types';
 import { getCumulativeDistances } from '../geo/line';
 import { createElevationProfile, type ElevationSample } from '../routes/elevation';
 import type { Route, Turn } from '../routes/types';
+import { findBookmarkPasses } from './bookmarkPasses';
 import { convertToLineDistance } from './cleanLine';
 import { findClimbs, type Climb } from './climbs';
 import { findIndexAhead } from './findIndexAhead';
-import { findMinimum } from './findMinimum';
-import { LEAVE_DISTANCE_M } from './motion';
-import { createRouteLine, findProjections, type Projection, type RouteLine } from './routeLine';
+import { createRouteLine, type RouteLine } from './routeLine';
 import type { BookmarkAhead, TurnAhead } from './types';
 
 /** A turn up to this far after the previous one is announced with it. */
 const MAX_CHAIN_GAP_M = 40;
-/** Projections of a bookmark that are further apart along the line belong to separate passes. */
-const MIN_PASS_GAP_M = 100;
 
 /** A route with everything precomputed that navigation looks up. It does not change during a run. */
 export interface Course {
@@ -21,25 +18,9 @@ export interface Course {
   routeLengthM: number;
   /** Their distances are measured along `line`. The last one is the finish. */
   turns: Turn[];
-  /** One entry for each time that the line passes a bookmark, with its distance from the start. */
   bookmarkPasses: BookmarkAhead[];
   profile: ElevationSample[];
   climbs: Climb[];
-}
-
-function locateBookmark(line: RouteLine, bookmark: Bookmark): BookmarkAhead[] {
-  const projections = findProjections(line, bookmark, LEAVE_DISTANCE_M);
-  projections.sort((first, second) => first.progressM - second.progressM);
-  const passes: Projection[][] = [];
-  projections.forEach((projection, index) => {
-    if (index === 0 || projection.progressM - projections[index - 1].progressM > MIN_PASS_GAP_M)
-      passes.push([]);
-    passes[passes.length - 1].push(projection);
-  });
-  return passes.map((pass) => ({
-    bookmark,
-    distanceM: findMinimum(pass, ({ offsetM }) => offsetM).progressM,
-  }));
 }
 
 export function createCourse(
@@ -49,14 +30,11 @@ export function createCourse(
   const distancesM = getCumulativeDistances(points);
   const line = createRouteLine(points, distancesM);
   const profile = createElevationProfile(points, distancesM);
-  const bookmarkPasses = bookmarks
-    .flatMap((bookmark) => locateBookmark(line, bookmark))
-    .sort((first, second) => first.distanceM - second.distanceM);
   return {
     line,
     routeLengthM: distancesM[points.length - 1],
     turns: turns.map((turn) => ({ ...turn, distanceM: convertToLineDistance(line, turn.distanceM) })),
-    bookmarkPasses,
+    bookmarkPasses: findBookmarkPasses(line, bookmarks),
     profile,
     climbs: findClimbs(profile),
   };

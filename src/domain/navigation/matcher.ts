@@ -1,5 +1,5 @@
+import { findMinimum } from '@/utils/array';
 import { findSegmentIndex } from '../geo/line';
-import { findMinimum } from './findMinimum';
 import { getAlignment, getMismatchM, JOIN_DISTANCE_M, LEAVE_DISTANCE_M, type Motion } from './motion';
 import { projectOntoSegment, type Projection, type RouteLine } from './routeLine';
 import { MAX_WINDING_FACTOR, startSearching, type FollowingMatch, type RouteMatch } from './routeMatch';

@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import { findMinimum } from '@/utils/array';
 import {
   getBearingDeg,
   getMetersPerDegreeLon,
@@ -9,7 +10,6 @@ import {
 import { getCoordinateAtDistance } from '../geo/line';
 import { findNearestOnSegment } from '../geo/segment';
 import { cleanLine, type CleanLine } from './cleanLine';
-import { findMinimum } from './findMinimum';
 
 /** The index ranks segments by bounding box, so the nearest one is chosen among this many. */
 const NEIGHBOR_COUNT = 16;

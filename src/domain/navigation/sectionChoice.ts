@@ -1,5 +1,5 @@
+import { findMinimum } from '@/utils/array';
 import { getDistanceM, wrapDegrees } from '../geo/coordinate';
-import { findMinimum } from './findMinimum';
 import { getMismatchM, JOIN_DISTANCE_M, type Motion } from './motion';
 import { getLinePoint, type Projection, type RouteLine } from './routeLine';
 import { isReachable, type SearchingMatch } from './routeMatch';

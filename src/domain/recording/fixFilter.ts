@@ -10,6 +10,7 @@ const MAX_SPEED_MPS = 8;
 const JUMP_TOLERANCE_M = 12;
 /** A position that persists this long after a jump is real. */
 const MAX_SPIKE_MS = 10_000;
+const MAX_CLOCK_ERROR_MS = 10_000;
 
 export interface FixFilterState {
   /** Earlier fixes are stale, duplicate or out of order. */
@@ -26,6 +27,11 @@ type FixVerdict =
 
 export function createFixFilter(now: number): FixFilterState {
   return { minTimestamp: now, acceptedFix: null, spike: null };
+}
+
+/** After the phone's clock is set back, the filter would drop each new fix as out of order. */
+export function hasClockMovedBack({ minTimestamp }: FixFilterState, fix: Fix, now: number): boolean {
+  return minTimestamp - Math.max(now, fix.timestamp) > MAX_CLOCK_ERROR_MS;
 }
 
 /** Receivers report 0,0 or a negative accuracy when they have no position. NaN fails each comparison. */

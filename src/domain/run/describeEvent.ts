@@ -1,6 +1,7 @@
 import type { Units } from '@/utils/units';
 import type { Bookmark, BookmarkType } from '../bookmarks/types';
 import type { RoutePointer, TurnAhead } from '../navigation/types';
+import { getBatteryPercent } from './battery';
 import { describeDirection, describeTurnAhead } from './describeGuidance';
 import type { RunEvent } from './runState';
 import { formatSpokenDistance, formatSpokenDuration, formatSpokenLength } from './spokenUnits';
@@ -78,7 +79,7 @@ export function describeEvent(event: RunEvent, units: Units): string {
     case 'heart_rate_low':
       return `Heart rate below zone ${event.step.hrZone}. Pick up the pace`;
     case 'battery_low':
-      return `Battery at ${Math.round(event.level * 100)} percent`;
+      return `Battery at ${getBatteryPercent(event.level)} percent`;
     case 'write_failed':
       return "Your run can't be saved right now. Free up some storage";
     case 'bookmark_added':

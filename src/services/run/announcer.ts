@@ -1,8 +1,9 @@
+import { EVENT_TOPICS, MAX_WAIT_MS, TOPICS, type Topic } from '@/domain/run/announcementTopics';
 import { describeEvent } from '@/domain/run/describeEvent';
 import type { RunEvent } from '@/domain/run/runState';
 import type { CueSpeaker } from '../audio/cueSpeaker';
 import type { CoreServices } from '../core';
-import { EVENT_TOPICS, getHapticEvent, MAX_WAIT_MS, TOPICS, type Topic } from './announcementRules';
+import { getHapticEvent } from './hapticEvents';
 
 /** The events of one topic that occurred together. They are spoken as one utterance. */
 interface Announcement {

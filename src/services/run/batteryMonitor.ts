@@ -1,9 +1,9 @@
+import { getBatteryPercent, isBatteryLow } from '@/domain/run/battery';
 import { logError } from '@/utils/errors';
 import type { CoreServices } from '../core';
 import type { RunSession } from './runSession';
 
 const POLL_INTERVAL_MS = 30_000;
-const LOW_BATTERY_PERCENT = 15;
 
 /** Returns a function that reads the battery level when a poll is due, and warns once per run. */
 export function createBatteryMonitor(
@@ -16,15 +16,13 @@ export function createBatteryMonitor(
 
   async function checkBattery(): Promise<void> {
     const { level, isCharging } = await battery.getState();
-    if (signal.aborted || level === null || isCharging || session.data.state.hasWarnedOfBattery) return;
-    // Rounded, because the platforms report 15% as the 32-bit float 0.150000006.
-    const percent = Math.round(level * 100);
-    if (percent > LOW_BATTERY_PERCENT) return;
+    if (signal.aborted || session.data.state.hasWarnedOfBattery) return;
+    if (level === null || !isBatteryLow(level, isCharging)) return;
 
     session.showBatteryWarning(level);
     const offersSaverMode = settings.getProfileSettings().gpsMode !== 'saver';
     await notifications.showBatteryWarning({
-      title: `Battery at ${percent}%`,
+      title: `Battery at ${getBatteryPercent(level)}%`,
       body: offersSaverMode
         ? 'Battery saver keeps guidance going for longer.'
         : 'Battery saver is already on.',

@@ -1,7 +1,9 @@
+import { hasClockMovedBack } from '@/domain/recording/fixFilter';
 import { extendLiveTrace } from '@/domain/recording/liveTrace';
 import { addHeartRates } from '@/domain/recording/traceHeartRates';
 import type { Fix, TracePoint } from '@/domain/recording/types';
 import { advanceRun, advanceTime } from '@/domain/run/advanceRun';
+import { dropStaleCues } from '@/domain/run/announcementTopics';
 import { createUpdate, type RunContext, type RunUpdate } from '@/domain/run/runState';
 import {
   applyEnd,
@@ -17,10 +19,6 @@ import type { HealthServices } from '../health';
 import { createAnnouncer, type Announcer } from './announcer';
 import type { GuidedRoute, RunChange, RunData } from './runData';
 import { createTraceWriter, type TraceWriter } from './traceWriter';
-
-/** The OS can deliver fixes late. After this delay, the runner has passed what their cues describe. */
-const MAX_CUE_DELAY_MS = 8000;
-const MAX_CLOCK_ERROR_MS = 10_000;
 
 /** Applies fixes and commands to one run, then speaks, stores and reports each change. */
 export class RunSession {
@@ -41,15 +39,14 @@ export class RunSession {
 
   handleFix(fix: Fix): void {
     const now = this.core.adapters.clock.now();
-    if (this.hasClockMovedBack(fix, now)) {
+    if (hasClockMovedBack(this.data.state.filter, fix, now)) {
       void this.commitUpdate(createUpdate(restoreRunState(this.data.state, this.lastFixReceivedAt, now)));
     }
     this.lastFixReceivedAt = now;
     const context = this.createContext();
     const { state, events, points } = advanceRun(this.data.state, fix, context);
     if (state !== this.data.state) {
-      const isLate = now - fix.timestamp > MAX_CUE_DELAY_MS;
-      const currentEvents = isLate ? events.filter((event) => !('distanceM' in event)) : events;
+      const currentEvents = dropStaleCues(events, now - fix.timestamp);
       const timeUpdate = advanceTime(state, fix.timestamp, context);
       this.data.hasTrackingFailed = false;
       this.applyUpdate({ state: timeUpdate.state, events: currentEvents.concat(timeUpdate.events), points });
@@ -122,11 +119,6 @@ export class RunSession {
       this.updateTotals();
     }
     this.onChange('status');
-  }
-
-  /** After the phone's clock is set back, each new fix would otherwise be dropped as out of order. */
-  private hasClockMovedBack(fix: Fix, now: number): boolean {
-    return this.data.state.filter.minTimestamp - Math.max(now, fix.timestamp) > MAX_CLOCK_ERROR_MS;
   }
 
   private createContext(): RunContext {

@@ -1,5 +1,4 @@
-import type { RunEvent } from '@/domain/run/runState';
-import type { GuidanceHapticEvent } from '@/ports/core';
+import type { RunEvent } from './runState';
 
 /** From the highest priority to the lowest. */
 export const TOPICS = [
@@ -50,25 +49,10 @@ export const EVENT_TOPICS: Record<RunEvent['type'], Topic> = {
   heart_rate_low: 'heart_rate',
 };
 
-export function getHapticEvent(event: RunEvent): GuidanceHapticEvent | null {
-  switch (event.type) {
-    case 'turn':
-      return event.turn.bearingChangeDeg > 0 ? 'turn_right' : 'turn_left';
-    case 'off_route':
-    case 'off_route_reminder':
-    case 'wrong_way':
-    case 'wrong_turn':
-      return 'off_route';
-    case 'joined':
-    case 'on_route':
-    case 'arrive':
-      return 'on_route';
-    case 'approach':
-    case 'finish_ahead':
-    case 'signal_restored':
-    case 'split':
-      return null;
-    default:
-      return 'notice';
-  }
+/** The OS can deliver fixes late. After this delay, the runner has passed what their cues describe. */
+const MAX_CUE_DELAY_MS = 8000;
+
+/** Drops the events that state a distance ahead, when their fix arrived with a `delayMs` above the limit. */
+export function dropStaleCues(events: RunEvent[], delayMs: number): RunEvent[] {
+  return delayMs > MAX_CUE_DELAY_MS ? events.filter((event) => !('distanceM' in event)) : events;
 }
