@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RestoreStatus } from '@/components/data/RestoreStatus';
+import { BackBar } from '@/components/ui/BackBar';
 import { Button } from '@/components/ui/Button';
-import { BackBar } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useRestore } from '@/hooks/data/useRestore';
 

@@ -19,3 +19,8 @@ export function useAction<Input = void, Result = void>(
     },
   });
 }
+
+/** Like `useAction`, for several commands whose results and pending states are not needed. */
+export function useCommandRunner(failureMessage: string): (command: () => Promise<void>) => void {
+  return useAction((command: () => Promise<void>) => command(), failureMessage).mutate;
+}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Logo } from '@/components/root/Logo';
 import { AppText } from '@/components/ui/AppText';
-import { BackBar, Header } from '@/components/ui/Header';
+import { BackBar } from '@/components/ui/BackBar';
+import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/Screen';

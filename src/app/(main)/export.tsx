@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { ExportContents } from '@/components/data/ExportContents';
 import { TransferProgress } from '@/components/data/TransferProgress';
 import { AppText } from '@/components/ui/AppText';
+import { BackBar } from '@/components/ui/BackBar';
 import { Button } from '@/components/ui/Button';
-import { BackBar, Header } from '@/components/ui/Header';
+import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useExportAllData } from '@/hooks/data/useExportAllData';
 

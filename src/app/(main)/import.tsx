@@ -3,8 +3,8 @@ import { ChooseFileButton } from '@/components/routes/import/ChooseFileButton';
 import { ImportFailure } from '@/components/routes/import/ImportFailure';
 import { ImportPreview } from '@/components/routes/import/ImportPreview';
 import { ImportProgress } from '@/components/routes/import/ImportProgress';
+import { BackBar } from '@/components/ui/BackBar';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { BackBar } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useGpxPreview } from '@/hooks/routes/useGpxImport';
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { PrivacyStatement } from '@/components/settings/PrivacyStatement';
-import { BackBar, Header } from '@/components/ui/Header';
+import { BackBar } from '@/components/ui/BackBar';
+import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/Screen';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { BackBar } from '@/components/ui/BackBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { BackBar, Header } from '@/components/ui/Header';
+import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { WatchInstructions } from '@/components/watch/WatchInstructions';
 import { WatchPicker } from '@/components/watch/WatchPicker';

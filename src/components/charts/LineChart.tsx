@@ -4,6 +4,7 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 import type { StatusTone } from '@/constants/theme';
 import { useLayoutSize, type Size } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/useTheme';
+import { Baseline } from './Baseline';
 import {
   createChartScale,
   createLinePath,
@@ -74,14 +75,7 @@ function Plot({
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       <Path d={`${linePath}V${size.height}H${getPixelX(points[0].x)}Z`} fill={palette[`${tone}Tint`]} />
-      {baselineY !== null && (
-        <Path
-          d={`M0 ${getPixelY(baselineY)}H${size.width}`}
-          stroke={palette.secondary}
-          strokeWidth={1.5}
-          strokeDasharray="4 5"
-        />
-      )}
+      {baselineY !== null && <Baseline y={getPixelY(baselineY)} width={size.width} />}
       <Path
         d={linePath}
         fill="none"

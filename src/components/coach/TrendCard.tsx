@@ -4,10 +4,10 @@ import type { StatusTone } from '@/constants/theme';
 import type { Trend } from '@/domain/coach/trends';
 import { getDayStart, type DayKey } from '@/utils/dayKey';
 import { formatShortDate } from '@/utils/formatDate';
+import { BarChart } from '../charts/BarChart';
 import { LineChart } from '../charts/LineChart';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { BarChart } from './BarChart';
 import { formatRelativeDay } from './describeInputs';
 
 const CHART_HEIGHT = 140;

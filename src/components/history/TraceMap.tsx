@@ -1,7 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import { createEndpointMarkers } from '@/domain/map/markers';
-import type { MapMarker } from '@/domain/map/types';
 import type { Trace } from '@/domain/recording/types';
 import { useRunBookmarks } from '@/hooks/routes/useBookmarks';
 import { AppMap } from '../map/AppMap';
@@ -19,7 +18,6 @@ interface TraceMapProps {
 export function TraceMap({ runId, trace, cursor }: TraceMapProps): ReactNode {
   const points = useMemo(() => trace.flat(), [trace]);
   const bookmarks = useRunBookmarks(runId).data;
-  const cursorMarkers: MapMarker[] = cursor ? [{ id: 'cursor', kind: 'cursor', ...cursor }] : [];
 
   if (points.length === 0) {
     return (
@@ -41,7 +39,8 @@ export function TraceMap({ runId, trace, cursor }: TraceMapProps): ReactNode {
         isInScrollView
         focus={{ mode: 'fit', points }}
         lines={trace.map((segment, index) => ({ id: `segment:${index}`, kind: 'route', points: segment }))}
-        markers={[...createEndpointMarkers(points), ...cursorMarkers]}
+        markers={createEndpointMarkers(points)}
+        cursor={cursor}
         bookmarks={bookmarks}
       />
     </Card>

@@ -25,7 +25,7 @@ import { SvgMap } from './svg/SvgMap';
 /** Lets the tile map start loading before the first layout. */
 const ESTIMATED_SIZE = { width: 390, height: 600 };
 
-export interface AppMapHandle extends Pick<MapCameraControl, 'centerOn' | 'fitPoints'> {
+export interface AppMapHandle extends Pick<MapCameraControl, 'centerOn'> {
   /** Returns the center of the area inside `padding`. */
   getCenter: () => MapLocation;
 }
@@ -69,9 +69,9 @@ export function AppMap({ ref, ...props }: AppMapProps): ReactNode {
 
   const reportCamera = (camera: MapCamera): void => props.onCameraChange?.(getLocation(camera));
   const control = useMapCamera({ focus, position, lines, size, padding }, reportCamera);
-  const { camera, centerOn, fitPoints } = control;
+  const { camera, centerOn } = control;
   const frame = useMapFrame(camera, size);
-  useImperativeHandle(ref, () => ({ centerOn, fitPoints, getCenter: () => getLocation(camera) }));
+  useImperativeHandle(ref, () => ({ centerOn, getCenter: () => getLocation(camera) }));
 
   function handlePress(coordinate: Coordinate): void {
     // From the first press, a late position or a change of padding must not move the map under the finger.

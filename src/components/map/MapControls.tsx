@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MapPadding } from '@/domain/map/types';
 import { MAX_ZOOM, MIN_ZOOM } from '@/domain/map/worldCamera';
 import type { MapCameraControl } from '@/hooks/maps/useMapCamera';
 import type { TileMapState } from '@/hooks/maps/useTileMap';
 import { FlatIconButton } from '../ui/IconButton';
 import { MapButton, MapButtonGroup } from './MapButton';
+import { MapOverlay } from './MapOverlay';
 import { MapScale } from './MapScale';
 
 /** Google's terms require its logo, in the bottom left corner, to stay visible. */
 const GOOGLE_LOGO_WIDTH = 72;
-
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
 export interface MapSlots {
   /** The screen's own buttons, above those of the map. */
@@ -38,15 +37,12 @@ export function MapControls({
 }: MapControlsProps): ReactNode {
   const { camera, zoomBy } = control;
   return (
-    <View className="absolute" style={[styles.passThrough, padding]}>
-      <View className="absolute bottom-1.5 left-2.5 right-16 items-start gap-1" style={styles.passThrough}>
+    <MapOverlay style={padding}>
+      <MapOverlay className="bottom-1.5 left-2.5 right-16 items-start gap-1">
         {badge}
         <MapScale location={camera} marginLeft={tileMap.isShown ? GOOGLE_LOGO_WIDTH : 0} />
-      </View>
-      <View
-        className="absolute bottom-7 left-2 right-2 top-2 flex-col-reverse flex-wrap-reverse content-start items-center gap-2"
-        style={styles.passThrough}
-      >
+      </MapOverlay>
+      <MapOverlay className="bottom-7 left-2 right-2 top-2 flex-col-reverse flex-wrap-reverse content-start items-center gap-2">
         <MapButtonGroup>
           <FlatIconButton
             icon="add"
@@ -73,7 +69,7 @@ export function MapControls({
         {canRecenter && control.isMoved && (
           <MapButton icon="locate" label="Recentre" tone="accent" onPress={control.recenter} />
         )}
-      </View>
-    </View>
+      </MapOverlay>
+    </MapOverlay>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAndroidBackButton } from '@/hooks/useBackNavigation';
-import { BackBar } from '../ui/Header';
+import { BackBar } from '../ui/BackBar';
 import { ProgressBar } from '../ui/ProgressBar';
 
 const STEP_COUNT = 3;

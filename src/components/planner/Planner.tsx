@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AppMapHandle } from '@/components/map/AppMap';
 import { MapButton } from '@/components/map/MapButton';
@@ -14,6 +14,7 @@ import { useLeaveGuard } from '@/hooks/planner/useLeaveGuard';
 import { usePlanEditor } from '@/hooks/planner/usePlanEditor';
 import { PLANNING_ZOOM, usePlannerCamera } from '@/hooks/planner/usePlannerCamera';
 import { useBottomPadding, useLayoutSize } from '@/hooks/useLayout';
+import { MapOverlay } from '../map/MapOverlay';
 import { OfflineMapsHint } from './OfflineMapsHint';
 import { PlaceSearchOverlay } from './PlaceSearchOverlay';
 import { PlannerMap } from './PlannerMap';
@@ -96,10 +97,10 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
         onCameraChange={camera.handleCameraChange}
         onPress={camera.cancelLocating}
       />
-      <View className="absolute inset-x-4 gap-2 pt-2" style={[styles.touchThrough, { top }]}>
+      <MapOverlay className="inset-x-4 gap-2 pt-2" style={{ top }}>
         <PlannerTopBar onSearch={() => setOverlay('search')} />
         {editor.isSnapEnabled && <OfflineMapsHint center={camera.center} />}
-      </View>
+      </MapOverlay>
       <Card className="absolute inset-x-4 gap-3" style={{ bottom }} onLayout={measurePanel}>
         {editor.selectedWaypoint ? (
           <WaypointPanel
@@ -129,5 +130,3 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ touchThrough: { pointerEvents: 'box-none' } });

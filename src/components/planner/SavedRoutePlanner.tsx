@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { BackBar } from '@/components/ui/BackBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { BackBar } from '@/components/ui/Header';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useRoute } from '@/hooks/routes/useRoutes';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
-import { BackBar } from '@/components/ui/Header';
+import { BackBar } from '@/components/ui/BackBar';
 import { Screen } from '@/components/ui/Screen';
 import { usePlayerState } from '@/hooks/player/usePlayer';
 

@@ -8,7 +8,7 @@ export function AddRouteButtons(): ReactNode {
   const pickGpxFile = usePickGpxFile();
   return (
     <View className="flex-row gap-2">
-      <Button label="Plan" icon="add" onPress={() => router.push('/planner')} className="flex-1" />
+      <Button label="Plan" icon="add" onPress={() => router.navigate('/planner')} className="flex-1" />
       <Button
         label="Import"
         icon="download-outline"

@@ -24,7 +24,7 @@ export function RouteActions({ route, onClose, onDeleted }: RouteActionsProps): 
   const editAction: SheetAction = {
     label: 'Edit route',
     icon: 'git-branch',
-    onPress: () => router.push(`/planner?routeId=${route.id}`),
+    onPress: () => router.navigate(`/planner?routeId=${route.id}`),
   };
   const actions: SheetAction[] = [
     ...(route.source === 'planned' ? [editAction] : []),

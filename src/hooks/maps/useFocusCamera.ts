@@ -20,7 +20,7 @@ export interface FocusOptions {
   padding: MapPadding;
 }
 
-export function fitContent(bounds: Bounds, size: MapSize, padding: MapPadding): MapCamera {
+function fitContent(bounds: Bounds, size: MapSize, padding: MapPadding): MapCamera {
   return fitCamera(bounds, size, {
     top: padding.top + FIT_MARGIN.top,
     right: padding.right + FIT_MARGIN.right,

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
-import { getBounds } from '@/domain/geo/bounds';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import { aimCamera, getCameraTarget } from '@/domain/map/camera';
 import type { MapCamera } from '@/domain/map/types';
 import { clampZoom } from '@/domain/map/worldCamera';
-import { fitContent, useFocusCamera, type FocusOptions } from './useFocusCamera';
+import { useFocusCamera, type FocusOptions } from './useFocusCamera';
 
 /** Shows about 250 m ahead of the runner. */
 const DEFAULT_FOLLOW_ZOOM = 16;
@@ -19,13 +18,12 @@ export interface MapCameraControl {
   setGestureCamera: (camera: MapCamera) => void;
   zoomBy: (zoomDelta: number) => void;
   centerOn: (coordinate: Coordinate, zoom?: number) => void;
-  fitPoints: (points: readonly Coordinate[]) => void;
   recenter: () => void;
 }
 
 /** The camera follows the focus until a gesture or a command moves it. Commands call `onSettle`. */
 export function useMapCamera(options: FocusOptions, onSettle: (camera: MapCamera) => void): MapCameraControl {
-  const { focus, size, padding } = options;
+  const { focus, padding } = options;
   const [followZoom, setFollowZoom] = useState(DEFAULT_FOLLOW_ZOOM);
   const [override, setOverride] = useState<{ camera: MapCamera; isFromGesture: boolean } | null>(null);
   const focusCamera = useFocusCamera(options, followZoom);
@@ -57,9 +55,6 @@ export function useMapCamera(options: FocusOptions, onSettle: (camera: MapCamera
       else centerOn(getCameraTarget(camera, padding), camera.zoom + zoomDelta);
     },
     centerOn,
-    fitPoints(points) {
-      if (points.length > 0) moveTo(fitContent(getBounds(points), size, padding));
-    },
     recenter: () => setOverride(null),
   };
 }

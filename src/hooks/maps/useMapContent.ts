@@ -12,6 +12,8 @@ export interface MarkerSources {
   bookmarks?: readonly MapBookmark[];
   /** The line to mark kilometers or miles on. */
   distanceMarkerLine?: readonly Coordinate[];
+  /** The position that a chart is scrubbed to, or the selected turn. */
+  cursor?: Coordinate | null;
   position?: MapPosition | null;
 }
 
@@ -26,7 +28,7 @@ export function useMapFrame(camera: MapCamera, size: MapSize): MapFrame {
 
 /** Returns the markers to draw in `frame`, in drawing order. */
 export function useVisibleMarkers(
-  { markers = [], bookmarks, distanceMarkerLine, position }: MarkerSources,
+  { markers = [], bookmarks, distanceMarkerLine, cursor, position }: MarkerSources,
   frame: MapFrame,
 ): MapMarker[] {
   const units = useUnits();
@@ -46,7 +48,8 @@ export function useVisibleMarkers(
     [bookmarks, frame],
   );
 
-  const screenMarkers = getVisibleItems(markers, frame);
+  const cursorMarkers: MapMarker[] = cursor ? [{ ...cursor, id: 'cursor', kind: 'cursor' }] : [];
+  const screenMarkers = getVisibleItems([...markers, ...cursorMarkers], frame);
   const visibleMarkers = [
     ...removeOverlaps(distanceMarkers, frame, screenMarkers),
     ...bookmarkMarkers,

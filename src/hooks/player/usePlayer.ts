@@ -1,6 +1,6 @@
 import type { RunFill } from '@/domain/player/fillRun';
 import type { PlayerState } from '@/store/playerStore';
-import { useAction, type Action } from '../useAction';
+import { useAction, useCommandRunner, type Action } from '../useAction';
 import { useServices, useServiceStore } from '../useServices';
 
 export function usePlayerState<Selection>(selector: (state: PlayerState) => Selection): Selection {
@@ -20,19 +20,16 @@ interface PlayerActions {
 
 export function usePlayerActions(): PlayerActions {
   const { player } = useServices().audio;
-  const { mutate } = useAction(
-    (runCommand: () => Promise<void>) => runCommand(),
-    "The player couldn't do that. Try again.",
-  );
+  const runCommand = useCommandRunner("The player couldn't do that. Try again.");
   return {
-    playEpisode: (episodeId) => mutate(() => player.playEpisode(episodeId)),
-    togglePlayback: () => mutate(() => player.togglePlayback()),
-    seekTo: (positionS) => mutate(() => player.seekTo(positionS)),
-    skipBy: (offsetS) => mutate(() => player.skipBy(offsetS)),
-    enqueueEpisode: (episodeId) => mutate(() => player.enqueueEpisode(episodeId)),
-    dequeueEpisode: (episodeId) => mutate(() => player.dequeueEpisode(episodeId)),
-    moveEpisode: (episodeId, upNextIndex) => mutate(() => player.moveEpisode(episodeId, upNextIndex)),
-    clearQueue: () => mutate(() => player.clearQueue()),
+    playEpisode: (episodeId) => runCommand(() => player.playEpisode(episodeId)),
+    togglePlayback: () => runCommand(() => player.togglePlayback()),
+    seekTo: (positionS) => runCommand(() => player.seekTo(positionS)),
+    skipBy: (offsetS) => runCommand(() => player.skipBy(offsetS)),
+    enqueueEpisode: (episodeId) => runCommand(() => player.enqueueEpisode(episodeId)),
+    dequeueEpisode: (episodeId) => runCommand(() => player.dequeueEpisode(episodeId)),
+    moveEpisode: (episodeId, upNextIndex) => runCommand(() => player.moveEpisode(episodeId, upNextIndex)),
+    clearQueue: () => runCommand(() => player.clearQueue()),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { EpisodeSummary } from '@/domain/podcasts/types';
 import { requestConfirmation } from '@/store/dialogStore';
 import { formatBytes } from '@/utils/formatCount';
-import { useAction } from '../useAction';
+import { useCommandRunner } from '../useAction';
 import { useServices } from '../useServices';
 
 interface EpisodeActions {
@@ -39,10 +39,7 @@ export function useEpisodeActions(episode: EpisodeSummary): EpisodeActions {
   const { podcasts, audio } = useServices();
   const { downloads } = podcasts;
   const { player } = audio;
-  const { mutate } = useAction(
-    (runCommand: () => Promise<void>) => runCommand(),
-    "Couldn't do that. Try again.",
-  );
+  const runCommand = useCommandRunner("Couldn't do that. Try again.");
 
   function isCurrentEpisode(): boolean {
     return player.store.getState().episode?.id === episode.id;
@@ -71,12 +68,12 @@ export function useEpisodeActions(episode: EpisodeSummary): EpisodeActions {
 
   return {
     togglePlayback: () =>
-      mutate(() => (isCurrentEpisode() ? player.togglePlayback() : player.playEpisode(episode.id))),
-    playFrom: (positionS) => mutate(() => playFrom(positionS)),
-    togglePlayed: () => mutate(togglePlayed),
-    requestDownload: () => mutate(requestDownload),
-    pauseDownload: () => mutate(() => downloads.pauseDownload(episode.id)),
-    cancelDownload: () => mutate(() => downloads.cancelDownload(episode.id)),
-    deleteEpisode: () => mutate(deleteEpisode),
+      runCommand(() => (isCurrentEpisode() ? player.togglePlayback() : player.playEpisode(episode.id))),
+    playFrom: (positionS) => runCommand(() => playFrom(positionS)),
+    togglePlayed: () => runCommand(togglePlayed),
+    requestDownload: () => runCommand(requestDownload),
+    pauseDownload: () => runCommand(() => downloads.pauseDownload(episode.id)),
+    cancelDownload: () => runCommand(() => downloads.cancelDownload(episode.id)),
+    deleteEpisode: () => runCommand(deleteEpisode),
   };
 }

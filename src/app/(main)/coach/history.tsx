@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { HistoryList } from '@/components/coach/HistoryList';
-import { BackBar } from '@/components/ui/Header';
+import { BackBar } from '@/components/ui/BackBar';
 import { Screen } from '@/components/ui/Screen';
 
 export default function CoachHistoryScreen(): ReactNode {

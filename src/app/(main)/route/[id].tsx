@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RouteDetail } from '@/components/routes/detail/RouteDetail';
+import { BackBar } from '@/components/ui/BackBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { BackBar } from '@/components/ui/Header';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useRouteBookmarks } from '@/hooks/routes/useBookmarks';

@@ -38,7 +38,7 @@ export function RouteDetail({ route, bookmarks }: RouteDetailProps): ReactNode {
   );
 
   return (
-    <Screen isEdgeToEdge footer={<StartRunButtons routeId={route.id} />}>
+    <Screen isEdgeToEdge ignoresKeyboard footer={<StartRunButtons routeId={route.id} />}>
       <RouteMap
         ref={mapRef}
         route={route}

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMap, type AppMapHandle } from '@/components/map/AppMap';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,10 +9,9 @@ import { createEndpointMarkers } from '@/domain/map/markers';
 import type { Route } from '@/domain/routes/types';
 import { useExportRoute } from '@/hooks/routes/useRouteActions';
 import { navigateBack } from '@/hooks/useBackNavigation';
+import { MapOverlay } from '../../map/MapOverlay';
 
 const BUTTON_ROW_HEIGHT = 48;
-
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
 interface RouteMapProps {
   route: Route;
@@ -28,7 +27,6 @@ export function RouteMap({ route, bookmarks, cursor, onPressBookmark, ref }: Rou
   const { points } = route;
   const { top } = useSafeAreaInsets();
   const exportRoute = useExportRoute();
-  const cursorMarkers = cursor ? [{ ...cursor, id: 'cursor', kind: 'cursor' as const }] : [];
 
   return (
     <View className="h-[42%]">
@@ -38,15 +36,13 @@ export function RouteMap({ route, bookmarks, cursor, onPressBookmark, ref }: Rou
         className="flex-1"
         focus={{ mode: 'fit', points }}
         lines={[{ id: 'route', kind: 'route', points }]}
-        markers={[...createEndpointMarkers(points), ...cursorMarkers]}
+        markers={createEndpointMarkers(points)}
+        cursor={cursor}
         bookmarks={bookmarks}
         padding={{ top: top + BUTTON_ROW_HEIGHT }}
         onMarkerPress={onPressBookmark}
       />
-      <View
-        className="absolute inset-x-4 mt-1 flex-row justify-between"
-        style={[styles.passThrough, { top }]}
-      >
+      <MapOverlay className="inset-x-4 mt-1 flex-row justify-between" style={{ top }}>
         <IconButton icon="arrow-back" label="Back" onPress={navigateBack} />
         <IconButton
           icon="share-outline"
@@ -54,7 +50,7 @@ export function RouteMap({ route, bookmarks, cursor, onPressBookmark, ref }: Rou
           isDisabled={exportRoute.isPending}
           onPress={() => exportRoute.mutate(route)}
         />
-      </View>
+      </MapOverlay>
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { AppMap } from '@/components/map/AppMap';
+import { BackBar } from '@/components/ui/BackBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { BackBar, Header } from '@/components/ui/Header';
+import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Stat } from '@/components/ui/Stat';

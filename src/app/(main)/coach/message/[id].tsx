@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PastMessage } from '@/components/coach/PastMessage';
+import { BackBar } from '@/components/ui/BackBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { BackBar } from '@/components/ui/Header';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useCoachMessage } from '@/hooks/coach/useCoachMessages';

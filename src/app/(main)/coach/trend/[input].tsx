@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { InputTrend } from '@/components/coach/InputTrend';
-import { BackBar } from '@/components/ui/Header';
+import { BackBar } from '@/components/ui/BackBar';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { TREND_INPUTS } from '@/domain/coach/trends';
 

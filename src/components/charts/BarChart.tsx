@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import type { StatusTone } from '@/constants/theme';
 import { useLayoutSize } from '@/hooks/useLayout';
 import { usePalette } from '@/hooks/useTheme';
-import { createChartScale, type ChartPoint } from '../charts/chartGeometry';
-import { ChartScrubber } from '../charts/ChartScrubber';
+import { Baseline } from './Baseline';
+import { createChartScale, type ChartPoint } from './chartGeometry';
+import { ChartScrubber } from './ChartScrubber';
 
 const BAR_WIDTH_FRACTION = 0.68;
 const BAR_RADIUS = 2.5;
@@ -54,14 +55,7 @@ export function BarChart<Point extends ChartPoint>(props: BarChartProps<Point>):
     <View onLayout={handleLayout} style={{ height }}>
       {size.width > 0 && (
         <Svg {...size} style={StyleSheet.absoluteFill}>
-          {baselineY !== null && (
-            <Path
-              d={`M0 ${scale.getPixelY(baselineY)}H${size.width}`}
-              stroke={palette.secondary}
-              strokeWidth={1.5}
-              strokeDasharray="4 5"
-            />
-          )}
+          {baselineY !== null && <Baseline y={scale.getPixelY(baselineY)} width={size.width} />}
           {Array.from({ length: slotCount }, (_, x) => renderSlot(x))}
         </Svg>
       )}
