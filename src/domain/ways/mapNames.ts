@@ -1,4 +1,5 @@
-import { capitalizeText, normalizeForSearch, truncateText } from '@/utils/text';
+import { capitalizeText, truncateText } from '@/utils/text';
+import { createSearchTerm } from '../places/searchTerms';
 
 const MAX_MAP_NAME_LENGTH = 60;
 const DEFAULT_MAP_NAME = 'Custom area';
@@ -17,5 +18,5 @@ export function getMapName(fileName: string): string {
 
 /** Folds `text` and puts a space before each word, so that a substring search matches word starts. */
 export function createSearchKey(text: string): string {
-  return ` ${normalizeForSearch(text)}`.replace(/[\s\-–'’"/().,]+/g, ' ').trimEnd();
+  return ` ${createSearchTerm(text)}`.trimEnd();
 }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { StoreApi } from 'zustand/vanilla';
-import { listQueuedEpisodeIds, replaceQueuedEpisodeIds } from '@/database/repositories/playQueueRepository';
+import { listQueuedEpisodeIds, replaceQueuedEpisodeIds } from '@/database/repositories/playQueue';
 import { selectRunEpisodes, type RunFill } from '@/domain/player/fillRun';
 import { canPlayEpisode } from '@/domain/player/playback';
 import type { Episode } from '@/domain/podcasts/types';

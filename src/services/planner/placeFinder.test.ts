@@ -21,3 +21,15 @@ it('returns at most 20 results', async () => {
 
   expect(await services.planner.searchPlaces('test', TEST_ORIGIN)).toHaveLength(20);
 });
+
+it.each(['kings road', 'King’s Road', "King's Road, Testville"])(
+  'finds the path "King\'s Road" by "%s"',
+  async (text) => {
+    const { services } = await openTestServices();
+    await importTestMap(services, [
+      { points: parseLine('0,0 0,100'), tags: { highway: 'path', name: "King's Road" } },
+    ]);
+
+    expect(await services.planner.searchPlaces(text, TEST_ORIGIN)).toMatchObject([{ name: "King's Road" }]);
+  },
+);

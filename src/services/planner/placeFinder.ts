@@ -29,7 +29,7 @@ export function createPlaceFinder(
       if (!query) return [];
       const [places, paths] = await Promise.all([
         placeSearch.findPlaces(query.nameTerm, center),
-        maps.searchPaths(text, center, MAX_PATH_COUNT),
+        maps.searchPaths(query.nameTerm, center, MAX_PATH_COUNT),
       ]);
       return rankPlaces([...places, ...paths.map(convertPathToPlace)], query, center).slice(
         0,
