@@ -1,4 +1,4 @@
-import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { Services } from '@/services';
 import type { DataTopic } from '@/services/core/dataChanges';
@@ -30,10 +30,15 @@ export function ServicesProvider({
   useEffect(() => {
     const { appState } = services.adapters;
 
-    // In the background, queries are only marked stale. They reload when the app gains focus.
     function invalidateTopics(topics: DataTopic[]): void {
+      const isAffected = ({ meta }: Query): boolean => topics.some((topic) => meta?.topics.includes(topic));
+      // A stale result would show deleted rows for a moment on the next screen that mounts its query.
+      queryClient.removeQueries({
+        predicate: (query) => isAffected(query) && query.getObserversCount() === 0,
+      });
+      // In the background, queries are only marked stale. They reload when the app gains focus.
       void queryClient.invalidateQueries({
-        predicate: ({ meta }) => topics.some((topic) => meta?.topics.includes(topic)),
+        predicate: isAffected,
         refetchType: appState.isForeground() ? 'active' : 'none',
       });
     }
