@@ -46,6 +46,19 @@ describe('SvgMap', () => {
     expect(queryDrawing('map-grid')).toBeNull();
   });
 
+  it('shows the grid after a long jump until the ways there are drawn', async () => {
+    const { services, setProps } = await renderSvgMap();
+    await act(() => importTestMap(services, [{ points: POINTS, tags: { highway: 'path' } }]));
+    await screen.findByText('© OpenStreetMap');
+    jest.spyOn(services.maps, 'drawWays').mockReturnValue(new Promise(() => {}));
+
+    await setProps({
+      focus: { mode: 'free', location: { ...offsetCoordinate(TEST_ORIGIN, 5000, 0), zoom: 16 } },
+    });
+
+    expect(queryDrawing('map-grid')).not.toBeNull();
+  });
+
   it('loads no ways while it follows a runner for 30 fixes', async () => {
     const focus = { mode: 'follow', isHeadingUp: true } as const;
     const { fakes, setProps } = await renderSvgMap({ focus, position: { ...TEST_ORIGIN, headingDeg: 20 } });
