@@ -31,7 +31,7 @@ describe('position', () => {
     const { fakes, getWaypoints } = await openPlanner();
     await emitFix(fakes);
 
-    await fireEvent(screen.getByText('0 waypoints'), 'layout', {
+    await fireEvent(screen.getByTestId('planner-panel'), 'layout', {
       nativeEvent: { layout: { width: 358, height: 182 } },
     });
     await pressButton('Add waypoint at map centre');

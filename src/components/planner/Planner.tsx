@@ -101,7 +101,12 @@ export function Planner({ route }: { route: Route | null }): ReactNode {
         <PlannerTopBar onSearch={() => setOverlay('search')} />
         {editor.isSnapEnabled && <OfflineMapsHint center={camera.center} />}
       </MapOverlay>
-      <Card className="absolute inset-x-4 gap-3" style={{ bottom }} onLayout={measurePanel}>
+      <Card
+        testID="planner-panel"
+        className="absolute inset-x-4 gap-3"
+        style={{ bottom }}
+        onLayout={measurePanel}
+      >
         {editor.selectedWaypoint ? (
           <WaypointPanel
             editor={editor}
