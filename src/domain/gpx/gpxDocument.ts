@@ -11,13 +11,16 @@ export type XmlNode = { [tagName: string]: XmlNode[] | undefined } & {
 };
 
 const TRACK_POINT_START = '<trkpt';
+/** The parser reads white space one character at a time, and makes a node of it. */
+const INDENTATION = />\r?\n\s*</g;
 const NUMBERS_AND_TIMES = /\d[\d.:T-]*/g;
 
 const PARSER_OPTIONS: X2jOptions = {
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  removeNSPrefix: true,
+  // `removeNSPrefix` would also split the name of every attribute, twice.
+  transformTagName: (tagName) => tagName.slice(tagName.indexOf(':') + 1),
   parseTagValue: false,
   trimValues: false,
   jPath: false,
@@ -26,8 +29,6 @@ const PARSER_OPTIONS: X2jOptions = {
   cdataPropName: '#cdata',
   // Track points are nearly all of a file. Leaving their content as text avoids most of the nodes.
   stopNodes: ['gpx.trk.trkseg.trkpt'],
-  // Drops the indentation between track points, which would double the number of nodes.
-  tagValueProcessor: (tagName) => (tagName === 'trkseg' ? '' : undefined),
 };
 
 /** Returns a parser callback that aborts at the first track point or waypoint above `maxPointCount`. */
@@ -55,7 +56,7 @@ function isWellFormed(xml: string): boolean {
 export function readGpxDocument(bytes: Uint8Array, maxPointCount = Infinity): XmlNode[] {
   try {
     // Some exporters write a line break before the XML declaration.
-    const xml = decodeXmlBytes(bytes).trimStart();
+    const xml = decodeXmlBytes(bytes).trimStart().replace(INDENTATION, '><');
     const parser = new XMLParser({ ...PARSER_OPTIONS, updateTag: createPointCounter(maxPointCount) });
     const [gpx] = listContents(parser.parse(xml), 'gpx');
     if (!gpx || !isWellFormed(xml)) throw new GpxError('invalid');
