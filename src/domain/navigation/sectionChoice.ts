@@ -65,12 +65,13 @@ export function findWrongWaySection(
   projections: Projection[],
   motion: Motion,
 ): Projection | null {
+  if (alert !== 'wrong_way' && !hasStartedAtFinish) return null;
   const previousM = candidate?.progressM ?? line.lengthM;
   const nextProjections = projections.filter(
     ({ progressM, offsetM }) =>
       offsetM <= JOIN_DISTANCE_M && Math.abs(progressM - previousM) <= SEARCH_RADIUS_M,
   );
-  if ((alert !== 'wrong_way' && !hasStartedAtFinish) || nextProjections.length === 0) return null;
+  if (nextProjections.length === 0) return null;
   const section = findMinimum(nextProjections, (projection) =>
     getMismatchM(motion, { ...projection, bearingDeg: projection.bearingDeg + 180 }),
   );
