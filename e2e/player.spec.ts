@@ -18,7 +18,7 @@ test('dragging a handle reorders Up next', async ({ app }) => {
   await app.scrollToTop('Up next');
   const handles = app.root.getByTestId('drag-handle');
 
-  await handles.nth(0).dragTo(handles.nth(1), { steps: 8, force: true });
+  await handles.nth(0).dragTo(handles.last(), { steps: 8, force: true });
 
   await expect(app.getText(/^(Slow is a skill|Hills without the hurt)$/)).toHaveText([
     'Hills without the hurt',

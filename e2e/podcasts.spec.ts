@@ -94,5 +94,6 @@ test('shows the newest episodes of a 5,000-episode feed in a virtualized list', 
   await addFeed(app, 'daily.example');
 
   await expect(getEpisodeRow(app, 'Kilometre 5000')).toBeVisible();
+  await expect(app.getText(/^5,000 episodes/)).toBeVisible({ timeout: 90_000 });
   expect(await app.getText(/^Kilometre \d+$/).count()).toBeLessThan(30);
 });

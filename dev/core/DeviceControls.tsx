@@ -29,6 +29,12 @@ export function DeviceControls(): ReactNode {
         options={{ 'Wi-Fi': 'wifi', 'Mobile data': 'mobile', Offline: 'offline' }}
       />
       <StoreSelect
+        label="Storage"
+        store={deviceStore}
+        field="storage"
+        options={{ Working: 'working', Slow: 'slow', Failing: 'failing' }}
+      />
+      <StoreSelect
         label="App state"
         store={deviceStore}
         field="isForeground"

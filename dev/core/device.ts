@@ -3,12 +3,14 @@ import { createDevStore } from '../createDevStore';
 
 interface DeviceState {
   network: 'wifi' | 'mobile' | 'offline';
+  storage: 'working' | 'slow' | 'failing';
   isForeground: boolean;
   clockOffsetMs: number;
 }
 
 export const deviceStore = createDevStore<DeviceState>('device', {
   network: 'wifi',
+  storage: 'working',
   isForeground: true,
   clockOffsetMs: 0,
 });
@@ -19,7 +21,7 @@ export function advanceClock(durationMs: number): void {
   deviceStore.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + durationMs }));
 }
 
-export function getNetworkState(): NetworkState {
+function getNetworkState(): NetworkState {
   const { network } = deviceStore.getState();
   return { isOnline: network !== 'offline', isMetered: network === 'mobile' };
 }

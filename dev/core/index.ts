@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { APP_DATABASE_NAME, openSqliteConnection } from '@/adapters/core/sqliteConnection';
 import type { CoreAdapters, HapticEvent } from '@/ports/core';
 import packageJson from '../../package.json';
 import type { DevFeature } from '../devFeature';
@@ -9,6 +8,7 @@ import { simulatedAppState, simulatedClock, simulatedNetwork } from './device';
 import { DeviceControls } from './DeviceControls';
 import { browserFilePicker, browserShareSheet } from './fileDialogs';
 import { browserFileStorage } from './fileStorage';
+import { openPreviewConnection } from './sqlConnection';
 
 const UNLOGGED_HAPTIC_EVENTS: HapticEvent[] = ['tap', 'selection'];
 
@@ -16,7 +16,7 @@ export const coreFeature: DevFeature<CoreAdapters> = {
   adapters: {
     clock: simulatedClock,
     createId: randomUUID,
-    openSqlConnection: () => openSqliteConnection(APP_DATABASE_NAME),
+    openSqlConnection: openPreviewConnection,
     keyValueStorage: AsyncStorage,
     network: simulatedNetwork,
     appState: simulatedAppState,

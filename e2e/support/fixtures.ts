@@ -5,6 +5,8 @@ import { DevPanelDriver } from './devPanelDriver';
 interface Fixtures {
   app: AppDriver;
   devPanel: DevPanelDriver;
+  /** Console warnings and errors that the test provokes on purpose. */
+  expectedConsolePattern: RegExp | null;
   forbidExternalRequests: void;
   forbidConsoleProblems: void;
 }
@@ -12,6 +14,8 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   app: ({ page }, runTest) => runTest(new AppDriver(page)),
   devPanel: ({ page }, runTest) => runTest(new DevPanelDriver(page)),
+
+  expectedConsolePattern: [null, { option: true }],
 
   forbidExternalRequests: [
     async ({ context, baseURL }, runTest) => {
@@ -30,11 +34,12 @@ export const test = base.extend<Fixtures>({
   ],
 
   forbidConsoleProblems: [
-    async ({ page }, runTest) => {
+    async ({ page, expectedConsolePattern }, runTest) => {
       const problems: string[] = [];
       page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
       page.on('console', (message) => {
-        if (['warning', 'error'].includes(message.type())) problems.push(message.text());
+        const isProblem = ['warning', 'error'].includes(message.type());
+        if (isProblem && !expectedConsolePattern?.test(message.text())) problems.push(message.text());
       });
       await runTest();
       expect(problems, 'console warnings and errors').toEqual([]);

@@ -1,6 +1,6 @@
 export type Units = 'km' | 'mi';
 
-export const METERS_PER_FOOT = 0.3048;
+const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
 
 /** The unit of short distances and elevations that goes with each distance unit. */

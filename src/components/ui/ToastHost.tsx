@@ -34,9 +34,14 @@ export function ToastHost(): ReactNode {
     <Reveal
       key={toast.message}
       offsetY={-16}
-      style={{ position: 'absolute', top: top + 8, left: GUTTER, right: GUTTER, pointerEvents: 'none' }}
+      style={{ position: 'absolute', top: top + 4, left: GUTTER, right: GUTTER, pointerEvents: 'none' }}
     >
-      <Card role="status" isPadded={false} className="flex-row items-center gap-3 p-3">
+      <Card
+        role="status"
+        variant={toast.kind === 'error' ? 'dangerOutline' : 'accentOutline'}
+        isPadded={false}
+        className="flex-row items-center gap-3 p-3"
+      >
         <IconTile icon={icon} tone={tone} />
         <AppText variant="label" className="flex-1">
           {toast.message}
