@@ -28,5 +28,8 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
-// Animation frames that are still scheduled must run before Jest tears the environment down.
-afterAll(() => delay(20));
+// An unfinished animation must run its last frame before Jest tears the environment down.
+afterAll(async () => {
+  jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+  await delay(20);
+});

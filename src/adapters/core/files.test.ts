@@ -38,7 +38,7 @@ describe('file storage', () => {
     ['10% ^ {1}.gpx', '10%25%20%5E%20%7B1%7D.gpx'],
     ['🏃.gpx', '%F0%9F%8F%83.gpx'],
   ])('escapes the file name %s in its URI', async (name, expectedSegment) => {
-    const uri = await fileStorage.getUri(`shared/${name}`);
+    const uri = await fileStorage.getUri(`exports/${name}`);
 
     expect(uri.split('/').slice(-3)).toEqual(['files', 'shared', expectedSegment]);
   });

@@ -7,13 +7,13 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 const FILE_TYPE = { mimeType: 'text/x-opml' };
 
 it('shares a stored file by its file URI', async () => {
-  await shareSheet.shareFile('shared/podcasts.opml', FILE_TYPE);
+  await shareSheet.shareFile('exports/podcasts.opml', FILE_TYPE);
 
   expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/^file:.*\/shared\/podcasts\.opml$/);
 });
 
 it('passes the type only on Android, so that iOS keeps the file name', async () => {
-  await shareSheet.shareFile('shared/podcasts.opml', FILE_TYPE);
+  await shareSheet.shareFile('exports/podcasts.opml', FILE_TYPE);
 
   expect(jest.mocked(shareAsync).mock.lastCall?.[1]).toEqual(Platform.OS === 'android' ? FILE_TYPE : {});
 });

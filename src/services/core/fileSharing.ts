@@ -2,7 +2,7 @@ import type { CoreAdapters } from '@/ports/core';
 import type { FileType } from '@/ports/files';
 
 /** Holds only the last shared file: the receiving app may still read it after the sheet has closed. */
-const SHARED_DIRECTORY = 'shared';
+const EXPORT_DIRECTORY = 'exports';
 
 export interface FileSharing {
   /** Writes `content` (a string as UTF-8) to a temporary file and opens the share sheet. */
@@ -13,8 +13,8 @@ export interface FileSharing {
 
 export function createFileSharing({ fileStorage, shareSheet }: CoreAdapters): FileSharing {
   const shareFile: FileSharing['shareFile'] = async (fileName, writeFile, fileType) => {
-    const path = `${SHARED_DIRECTORY}/${fileName}`;
-    await fileStorage.deleteDirectory(SHARED_DIRECTORY);
+    const path = `${EXPORT_DIRECTORY}/${fileName}`;
+    await fileStorage.deleteDirectory(EXPORT_DIRECTORY);
     await writeFile(path);
     await shareSheet.shareFile(path, fileType);
   };
