@@ -4,13 +4,29 @@ import type { Bookmark } from '@/domain/bookmarks/types';
 import type { Queries } from '../database';
 import { bookmarks } from '../schema/bookmarks';
 
-/** In the order of insertion, which for an imported route is the order of its file. */
-function listBookmarks(queries: Queries, condition: SQL): Promise<Bookmark[]> {
-  return queries
-    .select()
-    .from(bookmarks)
-    .where(condition)
-    .orderBy(sql`rowid`);
+type BookmarkRow = [
+  string,
+  string | null,
+  string | null,
+  Bookmark['type'],
+  string | null,
+  number,
+  string,
+  string,
+];
+
+/**
+ * In the order of insertion, which for an imported route is the order of its file. The rows arrive as one
+ * JSON array, because transferring 25,000 of them value by value is slow. `quote` keeps every digit of a REAL.
+ */
+async function listBookmarks(queries: Queries, condition: SQL): Promise<Bookmark[]> {
+  const [[json]] = await queries.values<[string]>(sql`
+    SELECT json_group_array(json_array(id, route_id, run_id, type, note, created_at, quote(lat), quote(lon)))
+    FROM (SELECT * FROM ${bookmarks} WHERE ${condition} ORDER BY rowid)`);
+  const rows: BookmarkRow[] = JSON.parse(json);
+  return rows.map(([id, routeId, runId, type, note, createdAt, lat, lon]) => {
+    return { id, routeId, runId, type, note, lat: Number(lat), lon: Number(lon), createdAt };
+  });
 }
 
 export function listRouteBookmarks(queries: Queries, routeId: string): Promise<Bookmark[]> {
