@@ -14,10 +14,13 @@ jest.mock('expo-location/next', () => ({
 const library = jest.mocked(Location);
 const watcher = { withInterval: jest.fn(), restart: jest.fn(), dispose: jest.fn() };
 
-function emitPosition(horizontalAccuracy: number | null) {
-  const position = { coordinates: { latitude: 57.7, longitude: 11.9 }, altitude: 42, timestamp: 1000 };
+function emitPosition(horizontalAccuracy: number | null, { timestamp = 1000, phoneTime = 1000 } = {}) {
+  jest.spyOn(Date, 'now').mockReturnValue(phoneTime);
+  const position = { coordinates: { latitude: 57.7, longitude: 11.9 }, altitude: 42, timestamp };
   library.watchPosition.mock.calls[0][0].onPosition({ ...position, horizontalAccuracy } as Position);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -49,6 +52,16 @@ it('converts a position to a fix', async () => {
   emitPosition(6);
 
   expect(listener).toHaveBeenCalledWith({ lat: 57.7, lon: 11.9, ele: 42, accuracyM: 6, timestamp: 1000 });
+});
+
+it('shifts fix times to a phone clock that is five minutes fast, keeping their spacing', async () => {
+  const listener = jest.fn();
+  await createLocationSource().startTracking('high', listener);
+
+  emitPosition(6, { timestamp: 1000, phoneTime: 301_000 });
+  emitPosition(6, { timestamp: 2000, phoneTime: 304_000 });
+
+  expect(listener.mock.calls.map(([fix]) => fix.timestamp)).toEqual([301_000, 302_000]);
 });
 
 it('ignores a position of unknown accuracy', async () => {

@@ -42,11 +42,16 @@ export function createLocationSource(): LocationSource {
 
     async startTracking(mode, listener) {
       disposeWatcher();
+      // A receiver can stamp fixes with satellite time, while the run logic compares them with the phone's clock.
+      let clockOffsetMs = Infinity;
       watcher = Location.watchPosition({
         profile: LocationProfile.FITNESS,
         onPosition(position) {
           const fix = convertPosition(position);
-          if (fix) listener(fix);
+          if (!fix) return;
+          // The smallest difference seen so far is the clocks' offset without the delivery delay.
+          clockOffsetMs = Math.min(clockOffsetMs, Date.now() - fix.timestamp);
+          listener({ ...fix, timestamp: fix.timestamp + clockOffsetMs });
         },
         onError: (error) => logError('trackLocation', error),
       });
