@@ -2,6 +2,7 @@ import { runs } from '@/database/schema/runs';
 import { getElapsedS } from '@/domain/run/timer';
 import { LOOP, parseOffsets, STRAIGHT_LINE } from '@test/factories/courses';
 import { createFixes } from '@test/factories/fixes';
+import { storeFeed } from '@test/factories/podcasts';
 import { CORNER_OFFSETS } from '@test/factories/routes';
 import { SHORT_WORKOUT } from '@test/factories/runs';
 import { openTestServices } from '@test/openTestServices';
@@ -24,6 +25,18 @@ describe('with no component mounted', () => {
       'Finish in 100 metres',
       'You have reached the finish',
     ]);
+  });
+
+  it('makes no network call during a run, although a feed is stale', async () => {
+    const { services, fakes, playPath } = await startTestRun({ route: CORNER_OFFSETS });
+    await storeFeed(services, { refreshedAt: 0 });
+
+    fakes.appState.setForeground(false);
+    await playPath(CORNER_OFFSETS);
+    fakes.appState.setForeground(true);
+    await flushPromises();
+
+    expect(fakes.feedClient.requests).toEqual([]);
   });
 
   it('drops the cues of fixes that the OS delivers late', async () => {
