@@ -20,17 +20,21 @@ export function DevPanel({ services }: { services: Services }): ReactNode {
         DEV
       </button>
       <aside id="dev-panel" aria-label="Dev panel" data-open={isOpen}>
-        <PanelSection title="Data">
-          <ButtonRow
-            actions={{
-              'Fresh install': () => reinstallApp(services, 'fresh'),
-              'Demo data': () => reinstallApp(services, 'demo'),
-            }}
-          />
-        </PanelSection>
-        <LogSection title="Spoken cues" name="spokenCues" />
-        {DEV_FEATURES.map(({ Controls }, index) => Controls && <Controls key={index} services={services} />)}
-        <LogSection title="Device events" name="deviceEvents" />
+        <div className="sections">
+          <PanelSection title="Data">
+            <ButtonRow
+              actions={{
+                'Fresh install': () => reinstallApp(services, 'fresh'),
+                'Demo data': () => reinstallApp(services, 'demo'),
+              }}
+            />
+          </PanelSection>
+          <LogSection title="Spoken cues" name="spokenCues" />
+          {DEV_FEATURES.map(
+            ({ Controls }, index) => Controls && <Controls key={index} services={services} />,
+          )}
+          <LogSection title="Device events" name="deviceEvents" />
+        </div>
       </aside>
     </>
   );

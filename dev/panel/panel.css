@@ -20,9 +20,6 @@ body {
   inset: 0;
   z-index: 1;
   display: none;
-  grid-template-columns: repeat(auto-fill, minmax(270px, 1fr));
-  align-content: start;
-  gap: 10px;
   padding: 20px 12px;
   overflow-y: auto;
   background: #050505;
@@ -32,10 +29,17 @@ body {
 }
 
 #dev-panel[data-open='true'] {
-  display: grid;
+  display: block;
+}
+
+#dev-panel .sections {
+  columns: 270px;
+  column-gap: 10px;
 }
 
 #dev-panel section {
+  margin-bottom: 10px;
+  break-inside: avoid;
   display: flex;
   flex-direction: column;
   gap: 6px;
@@ -68,6 +72,10 @@ body {
 
 #dev-panel select {
   width: 55%;
+}
+
+#dev-panel .button-row {
+  flex-wrap: wrap;
 }
 
 #dev-panel button {
@@ -115,7 +123,7 @@ body {
 
   #dev-panel {
     position: static;
-    display: grid;
+    display: block;
     width: min(600px, 100vw - 480px);
     height: min(860px, 100vh - 24px);
     padding: 0;

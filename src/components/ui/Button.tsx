@@ -37,7 +37,7 @@ export function Button({
       variant={variant}
       isPadded={false}
       containerClassName={`h-14 ${className}`}
-      className="flex-row items-center justify-center gap-2 px-3"
+      className="flex-row items-center justify-center gap-1.5 px-2.5"
     >
       {isLoading ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} />}
       <AppText variant="button" tone={tone} numberOfLines={1} adjustsFontSizeToFit className="shrink">

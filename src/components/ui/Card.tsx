@@ -19,6 +19,6 @@ export function Card({
   className = '',
   ...props
 }: CardOptions & ViewProps): ReactNode {
-  const shape = `border-2 border-b-6 ${RADIUS_CLASSES[radius]} ${isPadded ? 'p-4' : ''}`;
+  const shape = `border-b-6 ${RADIUS_CLASSES[radius]} ${isPadded ? 'p-4' : ''}`;
   return <View className={`${shape} ${SURFACES[variant].className} ${className}`} {...props} />;
 }

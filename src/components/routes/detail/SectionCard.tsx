@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { SURFACES } from '@/components/ui/surfaces';
 
 /** A card is split into a top, rows and a bottom here, so that a list can virtualize its rows. */
-const SIDE_CLASSES = `border-x-2 ${SURFACES.neutral.className}`;
+const SIDE_CLASSES = 'border-x-2 border-edge bg-surface';
 
 /** `children` follow the title. */
 export function SectionCardTop({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
