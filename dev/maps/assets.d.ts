@@ -1,0 +1,4 @@
+declare module '*.pbf' {
+  const assetId: number;
+  export default assetId;
+}
