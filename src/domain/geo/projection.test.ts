@@ -14,6 +14,7 @@ describe('Web Mercator projection', () => {
 
         expect(result).toEqual({ lat: expect.closeTo(lat, 9), lon: expect.closeTo(lon, 9) });
       }),
+      { seed: 1 },
     );
   });
 

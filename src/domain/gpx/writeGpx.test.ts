@@ -34,6 +34,7 @@ it('writes points that import unchanged', () => {
 
       expect(parseGpx(Buffer.from(writeRouteGpx('Loop', points))).points).toEqual(points);
     }),
+    { seed: 1 },
   );
 });
 

@@ -149,7 +149,7 @@ describe('readExtract', () => {
           result instanceof UserFacingError ? 'rejected' : result,
         );
       }),
-      { numRuns: 1000 },
+      { seed: 1, numRuns: 1000 },
     );
   });
 });

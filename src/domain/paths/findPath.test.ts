@@ -116,5 +116,6 @@ it('finds the same distance as Bellman-Ford on any connected network', () => {
 
       expect(Math.abs(getLineLengthM(path!) - distancesM[goal])).toBeLessThan(2);
     }),
+    { seed: 1 },
   );
 });

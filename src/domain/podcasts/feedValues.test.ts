@@ -53,6 +53,7 @@ describe('parseFeedDate', () => {
         expect(parseFeedDate(date.toUTCString())).toBe(date.getTime());
         expect(parseFeedDate(date.toISOString())).toBe(date.getTime());
       }),
+      { seed: 1 },
     );
   });
 });

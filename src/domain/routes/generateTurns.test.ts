@@ -184,5 +184,6 @@ it('returns turns in order, ending with the finish, for any line', () => {
       expect(pointIndexes).toEqual([...new Set(pointIndexes)].sort((first, second) => first - second));
       expect(turns.at(-1)).toMatchObject({ direction: 'arrive', pointIndex: offsets.length - 1 });
     }),
+    { seed: 1 },
   );
 });

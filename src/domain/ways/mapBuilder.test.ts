@@ -58,6 +58,7 @@ describe('map cells', () => {
 
           expect(calculateSum(ways.map(getLineLengthM))).toBeCloseTo(getLineLengthM(points), 0);
         }),
+        { seed: 1 },
       );
     },
   );
