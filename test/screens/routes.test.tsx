@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { insertRun } from '@/database/repositories/runs';
 import { createNewRoute } from '../factories/routes';
+import { createRun } from '../factories/runs';
 import { openTestServices } from '../openTestServices';
 import { renderApp } from '../renderApp';
 import { fillField, pressButton } from '../userActions';
@@ -89,6 +91,18 @@ it.each([
   await pressButton(answer);
 
   expect(await services.routes.listRoutes()).toHaveLength(expectedCount);
+});
+
+it('refuses to delete the route of an active run without asking for confirmation', async () => {
+  const { services } = await renderRoutes(['River loop']);
+  const [route] = await services.routes.listRoutes();
+  await insertRun(services.database.queries, createRun({ routeId: route.id, state: 'active' }));
+  await pressButton('Actions for River loop');
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/^Save or discard your run/)).toBeOnTheScreen();
+  expect(screen.queryByText('Delete River loop?')).toBeNull();
 });
 
 it('loads the routes on Retry after a failure', async () => {

@@ -17,6 +17,7 @@ export function useExportRoute(): Action<RouteSummary> {
 export function useDeleteRoute(onDeleted?: () => void): Action<RouteSummary> {
   const { routes } = useServices();
   return useAction(async ({ id, name }: RouteSummary) => {
+    await routes.assertRouteDeletable(id);
     const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
       message: 'The route and its imported bookmarks are removed. Your runs on it and their bookmarks stay.',

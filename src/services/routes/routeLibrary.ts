@@ -1,3 +1,4 @@
+import type { Queries } from '@/database/database';
 import { insertBookmarks } from '@/database/repositories/bookmarks';
 import * as repository from '@/database/repositories/routes';
 import type { Waypoint } from '@/domain/bookmarks/bookmarkDetails';
@@ -32,7 +33,15 @@ export interface RouteLibrary {
   updateRoute: (id: string, content: RouteContent) => Promise<Route>;
   renameRoute: (id: string, name: string) => Promise<void>;
   /** Rejects while a run on the route is neither saved nor discarded. */
+  assertRouteDeletable: (id: string) => Promise<void>;
+  /** Rejects when `assertRouteDeletable` does. */
   deleteRoute: (id: string) => Promise<void>;
+}
+
+async function assertRouteDeletable(queries: Queries, id: string): Promise<void> {
+  if (await repository.hasUnfinishedRun(queries, id)) {
+    throw new UserFacingError('Save or discard your run on this route before deleting it.');
+  }
 }
 
 function analyzeContent({
@@ -93,11 +102,11 @@ export function createRouteLibrary(
       dataChanges.notify('routes');
     },
 
+    assertRouteDeletable: (id) => assertRouteDeletable(database.queries, id),
+
     async deleteRoute(id) {
       await database.runTransaction(async (transaction) => {
-        if (await repository.hasUnfinishedRun(transaction, id)) {
-          throw new UserFacingError('Save or discard your run on this route before deleting it.');
-        }
+        await assertRouteDeletable(transaction, id);
         await repository.deleteRoute(transaction, id);
       });
       dataChanges.notify('routes', 'bookmarks', 'runs');
