@@ -1,3 +1,4 @@
+import { formatInteger } from './formatCount';
 import { convertToShortUnit, METERS_PER_UNIT, SHORT_UNIT, type Units } from './units';
 
 /** Below this many meters or feet, a distance ahead is given in the short unit. */
@@ -32,9 +33,15 @@ export function formatDistanceAhead(distanceM: number, units: Units): string {
   return unit === units ? formatDistance(distanceM, units) : `${value} ${unit}`;
 }
 
-/** "74" */
+/** "74", "5,317" */
 export function formatElevationValue(elevationM: number, units: Units): string {
-  return String(Math.round(convertToShortUnit(elevationM, units)));
+  return formatInteger(convertToShortUnit(elevationM, units));
+}
+
+/** "+21", "-1200". Thousands are not grouped, to fit a table column. */
+export function formatElevationChange(changeM: number, units: Units): string {
+  const value = Math.round(convertToShortUnit(changeM, units));
+  return value > 0 ? `+${value}` : String(value);
 }
 
 /** "74 m", "243 ft" */

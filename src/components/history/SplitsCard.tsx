@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { calculateSplits, type TraceSection } from '@/domain/recording/traceAnalysis';
 import type { Trace } from '@/domain/recording/types';
 import { useUnits } from '@/hooks/useSettings';
-import { formatDistanceValue, formatElevationValue } from '@/utils/formatDistance';
+import { formatDistanceValue, formatElevationChange } from '@/utils/formatDistance';
 import { formatPace } from '@/utils/formatDuration';
 import { METERS_PER_UNIT, SHORT_UNIT, type Units } from '@/utils/units';
 import { AppText } from '../ui/AppText';
@@ -20,12 +20,10 @@ interface SplitCells {
 /** A full split is named by its number, and the shorter last one by its length. */
 function describeSplit(split: TraceSection, index: number, units: Units): SplitCells {
   const isFull = Math.round(split.distanceM) >= Math.round(METERS_PER_UNIT[units]);
-  const elevation =
-    split.elevationChangeM === null ? '' : formatElevationValue(split.elevationChangeM, units);
   return {
     name: isFull ? String(index + 1) : formatDistanceValue(split.distanceM, units, 2),
     pace: formatPace(split.speedMps, units),
-    elevation: Number(elevation) > 0 ? `+${elevation}` : elevation,
+    elevation: split.elevationChangeM === null ? '' : formatElevationChange(split.elevationChangeM, units),
     heartRate: String(split.avgHr ?? ''),
   };
 }

@@ -35,7 +35,7 @@ it('names no zone after a hard session without heart rate', () => {
 });
 
 it("names the climb in the runner's units", () => {
-  expect(getTipsByTopic({ elevationGainM: 305 }, { units: 'mi' }).climb).toContain('1001 ft');
+  expect(getTipsByTopic({ elevationGainM: 305 }, { units: 'mi' }).climb).toContain('1,001 ft');
 });
 
 it('advises a meal after a hard and hilly marathon', () => {
