@@ -48,6 +48,13 @@ it('draws the way back when the runner is off route', async () => {
   expect(fakes.mapView.lines.map((line) => line.kind)).toContain('guide');
 });
 
+it('centres the map between the runner and a route that is far away', async () => {
+  const { fakes } = await renderActiveRun({ route, path: createNorthPath(-1000, -1060) });
+
+  const [midpoint] = createPoints([[0, -500]]);
+  expect(fakes.mapView.camera?.lat).toBeCloseTo(midpoint.lat, 3);
+});
+
 it('reverses the route with one tap after "Wrong way"', async () => {
   await renderActiveRun({ route, path: [...createNorthPath(250), [0, 160]] });
 

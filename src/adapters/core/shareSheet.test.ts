@@ -9,7 +9,7 @@ const FILE_TYPE = { mimeType: 'text/x-opml' };
 it('shares a stored file by its file URI', async () => {
   await shareSheet.shareFile('exports/podcasts.opml', FILE_TYPE);
 
-  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/^file:.*\/shared\/podcasts\.opml$/);
+  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/^file:.*\/exports\/podcasts\.opml$/);
 });
 
 it('passes the type only on Android, so that iOS keeps the file name', async () => {

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { RouteSummary } from '@/domain/routes/types';
 import { useDeleteRoute, useExportRoute, useRenameRoute } from '@/hooks/routes/useRouteActions';
+import { useActiveRun } from '@/hooks/run/useActiveRun';
 import { RouteNameSheet } from './RouteNameSheet';
 
 interface RouteActionsProps {
@@ -15,6 +16,7 @@ interface RouteActionsProps {
 /** The menu of a route and the sheets that it leads to. It stays mounted, because they outlive the menu. */
 export function RouteActions({ route, onClose, onDeleted }: RouteActionsProps): ReactNode {
   const [renamedRoute, setRenamedRoute] = useState<RouteSummary | null>(null);
+  const activeRouteId = useActiveRun((run) => run?.route?.id);
   const exportRoute = useExportRoute();
   const deleteRoute = useDeleteRoute(onDeleted);
 
@@ -27,7 +29,7 @@ export function RouteActions({ route, onClose, onDeleted }: RouteActionsProps): 
     onPress: () => router.navigate(`/planner?routeId=${route.id}`),
   };
   const actions: SheetAction[] = [
-    ...(route.source === 'planned' ? [editAction] : []),
+    ...(route.source === 'planned' && route.id !== activeRouteId ? [editAction] : []),
     { label: 'Rename', icon: 'pencil', onPress: () => setRenamedRoute(route) },
     { label: 'Export GPX', icon: 'share-outline', onPress: () => exportRoute.mutate(route) },
     { label: 'Delete', icon: 'trash', tone: 'danger', onPress: () => deleteRoute.mutate(route) },

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BOOKMARK_LABELS } from '@/domain/bookmarks/bookmarkDetails';
 import { createEndpointMarkers } from '@/domain/map/markers';
-import type { ProgressLine } from '@/domain/map/types';
+import type { MapFocus, ProgressLine } from '@/domain/map/types';
 import type { BookmarkAhead } from '@/domain/navigation/types';
 import { useLiveBookmarks } from '@/hooks/run/useLiveBookmarks';
 import { useIsOnline } from '@/hooks/useDeviceState';
@@ -15,6 +15,9 @@ import { MapButton } from '../map/MapButton';
 import { Card } from '../ui/Card';
 import { ContourIllustration } from '../ui/ContourIllustration';
 import { MapChip } from './MapChip';
+
+/** From this distance to the route, the map zooms out to show the whole way back. */
+const FOLLOW_VIEW_RADIUS_M = 100;
 
 /** A route shows the part already run; a free run shows its trace. */
 function createLines({ route, progress, liveTrace, guidance, position }: RunSnapshot): ProgressLine[] {
@@ -30,6 +33,13 @@ function createLines({ route, progress, liveTrace, guidance, position }: RunSnap
   };
   if (!position || !('pointer' in guidance)) return [routeLine];
   return [routeLine, { id: 'guide', kind: 'guide', points: [position, guidance.pointer.target] }];
+}
+
+function getFocus({ guidance, position }: RunSnapshot, isHeadingUp: boolean): MapFocus {
+  const isRouteOutOfView = 'pointer' in guidance && guidance.pointer.distanceM > FOLLOW_VIEW_RADIUS_M;
+  return position && isRouteOutOfView
+    ? { mode: 'fit', points: [position, guidance.pointer.target] }
+    : { mode: 'follow', isHeadingUp };
 }
 
 function NextBookmarkChip({ bookmark, distanceM }: BookmarkAhead): ReactNode {
@@ -59,7 +69,7 @@ export const LiveMap = memo(function LiveMap({ run }: { run: RunSnapshot }): Rea
       <AppMap
         label="Map of your run"
         className="flex-1 rounded-b-[13px] rounded-t-2xl"
-        focus={{ mode: 'follow', isHeadingUp }}
+        focus={getFocus(run, isHeadingUp)}
         lines={createLines(run)}
         markers={route ? createEndpointMarkers(route.points) : undefined}
         bookmarks={bookmarks}
