@@ -43,7 +43,12 @@ export function ChipGroup<Value>({
             containerClassName={`h-11 min-w-11 ${isStretched ? 'grow' : ''}`}
             className={`items-center justify-center ${isStretched ? 'px-1' : 'px-3'}`}
           >
-            <AppText variant="chip" tone={isSelected ? 'onFill' : 'primary'}>
+            {/* A filled surface has no outline. The margin replaces it, so that the chip keeps its size. */}
+            <AppText
+              variant="chip"
+              tone={isSelected ? 'onFill' : 'primary'}
+              className={isSelected ? 'mx-0.5 mt-0.5' : ''}
+            >
               {option.label}
             </AppText>
           </PressableCard>

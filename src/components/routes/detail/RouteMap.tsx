@@ -11,8 +11,7 @@ import { useExportRoute } from '@/hooks/routes/useRouteActions';
 import { navigateBack } from '@/hooks/useBackNavigation';
 import { MapOverlay } from '../../map/MapOverlay';
 
-/** With the map's own margin, it keeps the route below the buttons. */
-const BUTTON_ROW_PADDING = 24;
+const BUTTON_ROW_HEIGHT = 48;
 
 interface RouteMapProps {
   route: Route;
@@ -40,7 +39,7 @@ export function RouteMap({ route, bookmarks, cursor, onPressBookmark, ref }: Rou
         markers={createEndpointMarkers(points)}
         cursor={cursor}
         bookmarks={bookmarks}
-        padding={{ top: top + BUTTON_ROW_PADDING }}
+        padding={{ top: top + BUTTON_ROW_HEIGHT }}
         onMarkerPress={onPressBookmark}
       />
       <MapOverlay className="inset-x-4 mt-1 flex-row justify-between" style={{ top }}>
