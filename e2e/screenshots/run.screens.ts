@@ -149,3 +149,13 @@ test('workout with a podcast, in miles', async ({ app, devPanel, captureScreen }
   await app.pressButton('Show elevation profile');
   await captureScreen('run-workout-elevation');
 });
+
+test('far from the route', async ({ app, devPanel, captureScreen }) => {
+  await app.launch('demo');
+  await devPanel.selectOption('Position', '300 m off the route');
+  await startDemoRoute(app, 'Park loop');
+  await waitForCue(app, 'Head to the route');
+  await captureScreen('run-approach-far');
+  await app.pressButton('Minimise');
+  await captureScreen('route-detail-during-run');
+});
