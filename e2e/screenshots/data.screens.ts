@@ -25,3 +25,22 @@ test('export and restore', async ({ app, captureScreen }) => {
   await expect(app.getText('Your data is back')).toBeVisible();
   await captureScreen('data-restore-done');
 });
+
+test('export in progress', async ({ app, devPanel, captureScreen }) => {
+  await app.launch('empty');
+  await app.restart('/export');
+  await devPanel.selectOption('Storage', 'Slow');
+  await app.pressButton('Create export');
+  await captureScreen('data-export-progress');
+});
+
+test('restore in progress', async ({ app, devPanel, captureScreen }) => {
+  await app.launch('fresh');
+  await app.pressButton('Restore from export');
+  await app.pickFile('Choose export file', 'export.zip', await readFile('test/fixtures/export-v1.zip'));
+  await expect(app.getText('Ready to restore')).toBeVisible();
+  await devPanel.selectOption('Storage', 'Slow');
+  await app.pressButton('Restore this export');
+  await app.pressButton('Restore');
+  await captureScreen('data-restore-progress');
+});

@@ -66,3 +66,11 @@ test('importing a first route', async ({ app, captureScreen }) => {
   await expect(app.getButton('Start run')).toBeVisible();
   await captureScreen('route-detail-no-elevation');
 });
+
+test('import in progress', async ({ app, page, captureScreen }) => {
+  await app.launch('empty');
+  // A read that never completes holds the progress state.
+  await page.evaluate(() => void (Blob.prototype.arrayBuffer = () => new Promise(() => {})));
+  await app.pickFile('Import', 'route.gpx', createGpxBytes(createTrackXml()));
+  await captureScreen('import-progress');
+});
