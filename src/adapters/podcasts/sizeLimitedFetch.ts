@@ -1,3 +1,5 @@
+import { concatenateBytes } from '@/utils/bytes';
+
 export class SizeLimitError extends Error {}
 
 async function readBody({ body, headers }: Response, maxBytes: number): Promise<ArrayBuffer | null> {
@@ -8,22 +10,12 @@ async function readBody({ body, headers }: Response, maxBytes: number): Promise<
   let byteCount = 0;
   while (Math.max(declaredBytes, byteCount) <= maxBytes) {
     const { done, value } = await reader.read();
-    if (done) return concatenateChunks(chunks, byteCount);
+    if (done) return concatenateBytes(chunks).buffer;
     chunks.push(value);
     byteCount += value.length;
   }
   await reader.cancel();
   throw new SizeLimitError(`Response body exceeds maxBytes (${maxBytes})`);
-}
-
-function concatenateChunks(chunks: Uint8Array[], byteCount: number): ArrayBuffer {
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes.buffer;
 }
 
 /**

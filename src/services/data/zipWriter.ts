@@ -1,6 +1,7 @@
 import { decode as decodeBase64 } from 'base64-arraybuffer';
 import JSZip from 'jszip';
 import type { FileStorage } from '@/ports/files';
+import { concatenateBytes } from '@/utils/bytes';
 import { BYTES_PER_MB } from '@/utils/units';
 
 /** The fastest level: compression runs in JavaScript, and higher levels gain little on coordinates. */
@@ -13,16 +14,6 @@ export interface ZipWriter {
   writeArchive: (path: string) => Promise<void>;
 }
 
-function concatenateChunks(chunks: Uint8Array[], byteCount: number): Uint8Array {
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
 function streamArchive(archive: JSZip, appendBytes: (bytes: Uint8Array) => Promise<void>): Promise<void> {
   const stream = archive.generateInternalStream({ ...ZIP_OPTIONS, type: 'uint8array' });
   const chunks: Uint8Array[] = [];
@@ -30,7 +21,7 @@ function streamArchive(archive: JSZip, appendBytes: (bytes: Uint8Array) => Promi
   let pendingWrite = Promise.resolve();
 
   function flushChunks(): Promise<void> {
-    const bytes = concatenateChunks(chunks.splice(0), byteCount);
+    const bytes = concatenateBytes(chunks.splice(0));
     byteCount = 0;
     // A paused stream still delivers the rest of its current entry, so writes are chained.
     pendingWrite = pendingWrite.then(() => appendBytes(bytes));

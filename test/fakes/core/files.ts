@@ -1,4 +1,5 @@
 import type { ByteRange, ExternalFile, FilePicker, FileStorage, FileType, ShareSheet } from '@/ports/files';
+import { concatenateBytes } from '@/utils/bytes';
 
 function sliceBytes(bytes: Uint8Array, range?: ByteRange) {
   return range ? bytes.subarray(range.offset, range.offset + range.length) : bytes;
@@ -32,10 +33,7 @@ export class FakeFileStorage implements FileStorage {
 
   async writeBytes(path: string, bytes: Uint8Array, options?: { append: boolean }) {
     const existingBytes = (options?.append && this.files.get(path)) || new Uint8Array();
-    const content = new Uint8Array(existingBytes.length + bytes.length);
-    content.set(existingBytes);
-    content.set(bytes, existingBytes.length);
-    this.files.set(path, content);
+    this.files.set(path, concatenateBytes([existingBytes, bytes]));
   }
 
   async moveFile(sourcePath: string, destinationPath: string) {

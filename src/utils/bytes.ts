@@ -1,0 +1,11 @@
+import { calculateSum } from './math';
+
+export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(calculateSum(chunks.map((chunk) => chunk.length)));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
