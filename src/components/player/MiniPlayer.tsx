@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getRemainingS } from '@/domain/player/playback';
+import { getSourceName } from '@/domain/podcasts/episodeStatus';
 import { usePlayerState } from '@/hooks/player/usePlayer';
 import type { PlayerState } from '@/store/playerStore';
 import { formatDuration } from '@/utils/formatDuration';
@@ -17,9 +18,7 @@ function describePlayback(state: PlayerState): string {
   if (state.failure) return state.failure === 'offline' ? 'Not downloaded' : "Couldn't play";
   if (state.isBuffering) return 'Loading…';
   const remainingS = getRemainingS(state);
-  return remainingS === null
-    ? (state.episode.feedTitle ?? 'Audio file')
-    : `${formatDuration(remainingS)} left`;
+  return remainingS === null ? getSourceName(state.episode) : `${formatDuration(remainingS)} left`;
 }
 
 /** Without an episode it renders nothing or, with `showsPlaceholder`, a link to Podcasts. */

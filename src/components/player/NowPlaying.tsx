@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { PLAYBACK_RATES } from '@/domain/player/playback';
+import { getSourceName } from '@/domain/podcasts/episodeStatus';
 import type { Episode } from '@/domain/podcasts/types';
 import { usePlayerActions, usePlayerState } from '@/hooks/player/usePlayer';
 import { usePreference } from '@/hooks/useSettings';
@@ -35,7 +36,7 @@ export function NowPlaying({ episode }: { episode: Episode }): ReactNode {
         <Artwork path={episode.artworkPath} size={Math.round(height * ARTWORK_HEIGHT_FRACTION)} />
         <View className="gap-1 self-stretch">
           <AppText variant="overline" tone="accent" numberOfLines={1} className="text-center">
-            {episode.feedTitle ?? 'Audio file'}
+            {getSourceName(episode)}
           </AppText>
           <AppText role="heading" variant="heading" numberOfLines={3} className="text-center">
             {episode.title}

@@ -4,6 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { canPlayEpisode, getRemainingS } from '@/domain/player/playback';
+import { getSourceName } from '@/domain/podcasts/episodeStatus';
 import type { Episode } from '@/domain/podcasts/types';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useLayoutSize } from '@/hooks/useLayout';
@@ -26,7 +27,7 @@ interface UpNextRowProps {
 
 function describeEpisode(episode: Episode): string {
   const remainingS = getRemainingS(episode);
-  const source = episode.feedTitle ?? 'Audio file';
+  const source = getSourceName(episode);
   return remainingS === null ? source : `${formatDuration(remainingS)} · ${source}`;
 }
 

@@ -6,6 +6,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { getSourceName } from '@/domain/podcasts/episodeStatus';
 import type { Episode, EpisodeSummary } from '@/domain/podcasts/types';
 import { useEpisodeActions } from '@/hooks/podcasts/useEpisodeActions';
 import { useEpisodeWithNotes, type EpisodeWithNotes } from '@/hooks/podcasts/useEpisodes';
@@ -62,7 +63,7 @@ export function EpisodeSheet({ episode: listedEpisode, onClose }: EpisodeSheetPr
   if (query.data === null) return null;
 
   return (
-    <Sheet title={episode.feedTitle ?? 'Audio file'} onClose={onClose}>
+    <Sheet title={getSourceName(episode)} onClose={onClose}>
       <View className="flex-row items-center gap-3">
         <Artwork path={episode.artworkPath} size={72} />
         <View className="flex-1 gap-0.5">

@@ -105,3 +105,8 @@ export function formatFeedCounts({ episodeCount, downloadedCount }: FeedSummary)
     downloadedCount > 0 && `${downloadedCount} downloaded`,
   ]);
 }
+
+/** Returns the show's title, or a label for a local audio file. */
+export function getSourceName({ feedTitle }: EpisodeSummary): string {
+  return feedTitle ?? 'Audio file';
+}
