@@ -9,11 +9,11 @@ import { seedLargeData } from './largeData';
 const INSTALLATION_KEY = 'farstride.dev.installation';
 
 const PRESETS = {
-  firstLaunch: { hasDemoData: true, isOnboarded: false },
-  fresh: { hasDemoData: false, isOnboarded: false },
-  empty: { hasDemoData: false, isOnboarded: true },
-  demo: { hasDemoData: true, isOnboarded: true },
-  large: { hasDemoData: true, isOnboarded: true },
+  firstLaunch: { hasDemoData: true, hasLargeData: false, isOnboarded: false },
+  fresh: { hasDemoData: false, hasLargeData: false, isOnboarded: false },
+  empty: { hasDemoData: false, hasLargeData: false, isOnboarded: true },
+  demo: { hasDemoData: true, hasLargeData: false, isOnboarded: true },
+  large: { hasDemoData: true, hasLargeData: true, isOnboarded: true },
 };
 
 export type InstallationPreset = keyof typeof PRESETS;
@@ -30,7 +30,7 @@ export async function applyPendingPreset(services: Services): Promise<void> {
   if (PRESETS[name].hasDemoData) {
     for (const feature of DEV_FEATURES) await feature.seedDemoData?.(services);
   }
-  if (name === 'large') await seedLargeData(services);
+  if (PRESETS[name].hasLargeData) await seedLargeData(services);
   if (PRESETS[name].isOnboarded) {
     for (const feature of DEV_FEATURES) await feature.grantPermissions?.(services);
     await services.settings.createProfile(DEMO_PROFILE);
